@@ -1,0 +1,25 @@
+const node = {
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  transform: {
+    '\\.ts$': [
+      'ts-jest',
+      { tsconfig: `${__dirname}/backend/tsconfig.json`, diagnostics: false },
+    ],
+  },
+  setupFiles: [`${__dirname}/core/test/seed-properties.ts`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    { ...node, displayName: 'core', rootDir: 'core' },
+    {
+      ...node,
+      displayName: 'backend',
+      rootDir: 'backend',
+      globalSetup: '<rootDir>/test/global-setup.ts',
+    },
+  ],
+};
