@@ -1,0 +1,52 @@
+import type { Obstacle, Slot, TimeSpan } from '../contracts/availability';
+import { formatDate, formatTime, wallClockAt } from '../dates';
+import { workedMinutes } from './availability';
+import { END_OF_DAY } from './slots';
+
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+] as const;
+
+export function describeSlot({ startTime, endTime }: Slot): string {
+  if (endTime !== END_OF_DAY) {
+    return `${formatTime(startTime)} – ${formatTime(endTime)}`;
+  }
+  return startTime === '00:00'
+    ? 'All day'
+    : `${formatTime(startTime)} – midnight`;
+}
+
+/** `8:00 AM – 12:00 PM`, naming the last day when it is not the first. */
+export function describeHours(span: TimeSpan, timeZone: string): string {
+  const [first, last] = workedMinutes(span, timeZone);
+  const end = wallClockAt(span.end, timeZone);
+  const endDay =
+    first.date === last.date ? '' : `${formatDate(end.date, 'weekday')}, `;
+  return `${formatTime(first.time)} – ${endDay}${formatTime(end.time)}`;
+}
+
+export function describeSpan(span: TimeSpan, timeZone: string): string {
+  const { date } = wallClockAt(span.start, timeZone);
+  return `${formatDate(date, 'weekday')}, ${describeHours(span, timeZone)}`;
+}
+
+export function describeObstacle(obstacle: Obstacle, timeZone: string): string {
+  switch (obstacle.kind) {
+    case 'booked':
+      return `Working ${obstacle.booking.title}, ${describeSpan(obstacle.booking, timeZone)}`;
+    case 'overnight':
+      return 'The event runs past midnight';
+    case 'no_hours':
+      return 'Has not set any hours';
+    case 'day_off':
+      return `Does not work ${WEEKDAY_NAMES[obstacle.weekday]}s`;
+    case 'outside_hours':
+      return `${WEEKDAY_NAMES[obstacle.weekday]}s only ${obstacle.slots.map(describeSlot).join(', ')}`;
+  }
+}
