@@ -1,0 +1,3 @@
+export * from './change-unit';
+export * from './level';
+export * from './price';

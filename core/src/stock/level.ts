@@ -1,0 +1,22 @@
+import type { InventoryItem } from '../contracts/inventory';
+import { exact, toDecimal, type Decimal } from '../numbers';
+
+export type StockState = 'ok' | 'low' | 'out';
+
+type Level = Pick<InventoryItem, 'quantity' | 'reorderLevel'>;
+
+export function isLow({ quantity, reorderLevel }: Level): boolean {
+  return exact(quantity).lte(reorderLevel);
+}
+
+/** What is `out` is low too. */
+export function stockState(level: Level): StockState {
+  if (exact(level.quantity).equals(0)) return 'out';
+  return isLow(level) ? 'low' : 'ok';
+}
+
+/** Stock stops at zero, so the order of adjustments matters. */
+export function afterAdjusting(quantity: Decimal, delta: Decimal): Decimal {
+  const total = exact(quantity).add(delta);
+  return total.lt(0) ? '0' : toDecimal(total);
+}
