@@ -1,0 +1,81 @@
+import type { Pricing } from '../contracts/account';
+import type { Standing } from '../contracts/menu';
+import { exact, ONE, type Decimal, type Exact } from '../numbers';
+
+export interface Figures {
+  cost: Exact | null;
+  /** The price without tax, less the cost. */
+  profit: Exact | null;
+  marginPercent: Exact | null;
+  standing: Standing;
+}
+
+/** The business's pricing, under the drink's own target if it has one. */
+export function pricingFor(
+  drink: { targetMarginPercent?: Decimal | null },
+  pricing: Pricing,
+): Pricing {
+  const { targetMarginPercent } = drink;
+  return targetMarginPercent == null
+    ? pricing
+    : { ...pricing, targetMarginPercent };
+}
+
+function taxFactor(pricing: Pricing): Exact {
+  return exact(pricing.taxPercent).div(100).add(ONE);
+}
+
+/** What the business keeps of a price. */
+export function netPrice(price: Decimal | Exact, pricing: Pricing): Exact {
+  return pricing.pricesIncludeTax
+    ? exact(price).div(taxFactor(pricing))
+    : exact(price);
+}
+
+export function figuresOf(
+  cost: Exact | null,
+  price: Decimal | Exact,
+  pricing: Pricing,
+): Figures {
+  if (!cost) {
+    return { cost, profit: null, marginPercent: null, standing: 'incomplete' };
+  }
+  const net = netPrice(price, pricing);
+  const profit = net.sub(cost);
+  if (net.equals(0)) {
+    return { cost, profit, marginPercent: null, standing: 'no_price' };
+  }
+  const marginPercent = profit.div(net.div(100));
+  const isBelow = marginPercent.lt(pricing.targetMarginPercent);
+  return {
+    cost,
+    profit,
+    marginPercent,
+    standing: isBelow ? 'below_target' : 'on_target',
+  };
+}
+
+/** The share of the price without tax that the cost takes. */
+export function costPercent({ marginPercent }: Figures): Exact | null {
+  return marginPercent && exact('100').sub(marginPercent);
+}
+
+/** The lowest multiple of the price step that meets the target. */
+export function suggestedPrice(
+  cost: Exact | null,
+  pricing: Pricing,
+): Exact | null {
+  const costShare = ONE.sub(exact(pricing.targetMarginPercent).div(100));
+  if (!cost || cost.equals(0) || costShare.lte(0)) return null;
+  const step = exact(pricing.priceStep);
+  const costPerStep = netPrice(step, pricing).mul(costShare);
+  return cost.div(costPerStep).ceil().mul(step);
+}
+
+/** A part as a percentage of a whole, when both are known. */
+export function percentOf(
+  part: Exact | null,
+  whole: Exact | null,
+): Exact | null {
+  return part && whole && !whole.equals(0) ? part.div(whole).mul(100) : null;
+}

@@ -1,0 +1,102 @@
+import type { Ingredient } from '../contracts/inventory';
+import type { Line, Source } from '../contracts/menu';
+import { conversion } from '../units';
+import {
+  byId,
+  sourceId,
+  type BatchRecipe,
+  type OptionRecipe,
+  type RecipeBook,
+} from './book';
+import type { Measurable } from './coster';
+import { walkBatches } from './nesting';
+
+type Recipes = Pick<RecipeBook, 'drinks' | 'batches' | 'options'>;
+
+export interface Use {
+  kind: 'drink' | 'batch' | 'option';
+  id: string;
+  name: string;
+  /** The batch that it comes in by; null when the recipe names it itself. */
+  through: string | null;
+}
+
+export function optionSources({ swap, lines }: OptionRecipe): Source[] {
+  return swap ? [swap.from, swap.to] : [...lines];
+}
+
+/** The given ids, and those of every batch that holds one at any depth. */
+export function withHolders(
+  ids: Iterable<string>,
+  batches: readonly BatchRecipe[],
+): Set<string> {
+  const reached = new Set(ids);
+  const all = byId(batches);
+  for (const batch of walkBatches(batches, (id) => all.get(id)).order) {
+    if (batch.lines.some((line) => reached.has(sourceId(line)))) {
+      reached.add(batch.id);
+    }
+  }
+  return reached;
+}
+
+/** Every drink, batch and option that has the source in it. */
+export function usesOf(source: Source, recipes: Recipes): Use[] {
+  const id = sourceId(source);
+  const reached = withHolders([id], recipes.batches);
+  const batches = byId(recipes.batches);
+
+  function use(
+    kind: Use['kind'],
+    recipe: { id: string; name: string },
+    sources: readonly Source[],
+  ): Use[] {
+    const ids = sources.map(sourceId).filter((used) => reached.has(used));
+    const [first] = ids;
+    if (!first) return [];
+    const through = ids.includes(id) ? null : batches.get(first)?.name;
+    return [
+      { kind, id: recipe.id, name: recipe.name, through: through ?? null },
+    ];
+  }
+
+  return [
+    ...recipes.drinks.flatMap((drink) =>
+      use(
+        'drink',
+        drink,
+        drink.sizes.flatMap((size) => size.lines),
+      ),
+    ),
+    ...recipes.batches.flatMap((batch) => use('batch', batch, batch.lines)),
+    ...recipes.options.flatMap((option) =>
+      use('option', option, optionSources(option)),
+    ),
+  ];
+}
+
+/** The stock items that the lines come down to, through batches. */
+export function itemIdsIn(
+  sources: readonly Source[],
+  batches: readonly BatchRecipe[],
+): Set<Ingredient['id']> {
+  const all = byId(batches);
+  const roots = sources.flatMap(({ batchId }) => all.get(batchId ?? '') ?? []);
+  const { order } = walkBatches(roots, (id) => all.get(id));
+  return new Set(
+    [...sources, ...order.flatMap((batch) => batch.lines)].flatMap(
+      ({ inventoryItemId }) => inventoryItemId ?? [],
+    ),
+  );
+}
+
+/** Whether a line could be measured out before a change, and cannot after. */
+export function breaksLine(
+  { unit }: Pick<Line, 'unit'>,
+  before: Measurable,
+  after: Measurable,
+): boolean {
+  const converts = (source: Measurable): boolean =>
+    !conversion(unit, source.unit, source).missing;
+  return converts(before) && !converts(after);
+}
