@@ -1,12 +1,7 @@
-import type { Line } from '../contracts/menu';
-import {
-  exact,
-  formatQuantity,
-  toDecimal,
-  type Decimal,
-  type Exact,
-} from '../numbers';
-import { conversion, unitLabel, type Unit } from '../units';
+import type { Line, MenuOption } from '../contracts/menu';
+import { exact, toDecimal, type Decimal, type Exact } from '../numbers';
+import { listNames } from '../text';
+import { conversion, formatAmount, type Unit } from '../units';
 import { sourceId, type BatchRecipe } from './book';
 
 /** One ingredient across a drink's sizes; null where a size has none of it. */
@@ -52,8 +47,24 @@ export function scaleBatch<L extends Line>(
   }));
 }
 
-/** `18 g`, `2 pump`, and a plain `1` for what is counted. */
-export function formatPortion(quantity: Decimal, unit: Unit): string {
-  const amount = formatQuantity(quantity);
-  return unit === 'each' ? amount : `${amount} ${unitLabel(unit)}`;
+/** A method's steps: one to a line, without the numbers that people type. */
+export function methodSteps(method: string): string[] {
+  return method
+    .split('\n')
+    .map((step) => step.trim().replace(/^(\d+[.)]|[-•*])\s+/, ''))
+    .filter(Boolean);
+}
+
+/** `Oat milk instead of Whole milk`, `Add 18 g Espresso beans`. */
+export function describeOption({
+  swap,
+  lines,
+}: Pick<MenuOption, 'swap' | 'lines'>): string {
+  if (swap) return `${swap.to.name} instead of ${swap.from.name}`;
+  const additions = lines.map(
+    (line) => `${formatAmount(line.quantity, line.unit)} ${line.name}`,
+  );
+  return lines.length > 0
+    ? `Add ${listNames(additions, lines.length)}`
+    : 'Adds nothing yet';
 }

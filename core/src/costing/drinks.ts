@@ -1,5 +1,10 @@
 import type { Pricing } from '../contracts/account';
-import { STANDINGS, type Margin, type SizeCosting } from '../contracts/menu';
+import {
+  STANDINGS,
+  type Margin,
+  type SizeCosting,
+  type Standing,
+} from '../contracts/menu';
 import { exact, toDecimalOrNull } from '../numbers';
 import type { DrinkRecipe, SizeRecipe } from './book';
 import type { Cost, Coster } from './coster';
@@ -50,3 +55,10 @@ export function worstFirst(a: Partial<Margin>, b: Partial<Margin>): number {
     exact(a.marginPercent ?? '0').compare(b.marginPercent ?? '0')
   );
 }
+
+export const STANDING_LABELS: Record<Standing, string> = {
+  incomplete: 'Incomplete',
+  below_target: 'Below target',
+  no_price: 'No price',
+  on_target: 'On target',
+};

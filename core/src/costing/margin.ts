@@ -1,6 +1,12 @@
 import type { Pricing } from '../contracts/account';
 import type { Standing } from '../contracts/menu';
-import { exact, ONE, type Decimal, type Exact } from '../numbers';
+import {
+  exact,
+  formatQuantity,
+  ONE,
+  type Decimal,
+  type Exact,
+} from '../numbers';
 
 export interface Figures {
   cost: Exact | null;
@@ -78,4 +84,12 @@ export function percentOf(
   whole: Exact | null,
 ): Exact | null {
   return part && whole && !whole.equals(0) ? part.div(whole).mul(100) : null;
+}
+
+/** `Target 70% · prices include 20% tax`. */
+export function describePricing(pricing: Pricing): string {
+  const target = `Target ${formatQuantity(pricing.targetMarginPercent)}%`;
+  return pricing.pricesIncludeTax
+    ? `${target} · prices include ${pricing.taxPercent}% tax`
+    : target;
 }

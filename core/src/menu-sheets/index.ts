@@ -1,0 +1,2 @@
+export * from './costing-sheet';
+export * from './recipe-cards';
