@@ -1,3 +1,5 @@
+import { expect } from '@jest/globals';
+import Fraction from 'fraction.js';
 import type { Pricing } from '../src/contracts/account';
 import type { Ingredient } from '../src/contracts/inventory';
 import type { Line } from '../src/contracts/menu';
@@ -76,4 +78,12 @@ export function book(parts: Partial<RecipeBook>): RecipeBook {
     pricing: PRICING,
     ...parts,
   };
+}
+
+/** Makes `toEqual` take 2/4 for 1/2. */
+export function compareFractionsByValue(): void {
+  expect.addEqualityTesters([
+    (a, b) =>
+      a instanceof Fraction && b instanceof Fraction ? a.equals(b) : undefined,
+  ]);
 }

@@ -1,6 +1,6 @@
 import type { Ingredient } from '../contracts/inventory';
 import type { CostProblem, Line, Source } from '../contracts/menu';
-import { exact, ZERO, type Exact } from '../numbers';
+import { exact, ZERO, type Decimal, type Exact } from '../numbers';
 import { conversion, type Measures, type Unit } from '../units';
 import {
   byId,
@@ -10,6 +10,7 @@ import {
   type Pantry,
 } from './book';
 import { walkBatches } from './nesting';
+import { over, plus, times } from './unreduced';
 
 export interface Cost {
   /** Null when anything in it is unknown: never a sum of the known parts. */
@@ -33,12 +34,21 @@ const unknown = (...problems: CostProblem[]): Cost => ({
   problems,
 });
 
-function scale(cost: Cost, factor: Exact): Cost {
+function scale(cost: Cost, factor: Decimal | Exact): Cost {
   if (!cost.total) return cost;
   return {
-    total: cost.total.mul(factor),
-    packaging: cost.packaging === ZERO ? ZERO : cost.packaging.mul(factor),
+    total: times(cost.total, factor),
+    packaging: cost.packaging === ZERO ? ZERO : times(cost.packaging, factor),
     problems: NO_PROBLEMS,
+  };
+}
+
+/** Keeps the numbers from growing with every level of nesting. */
+function inLowestTerms(cost: Cost): Cost {
+  return {
+    ...cost,
+    total: cost.total && cost.total.clone(),
+    packaging: cost.packaging === ZERO ? ZERO : cost.packaging.clone(),
   };
 }
 
@@ -48,8 +58,8 @@ export function addCosts(costs: readonly Cost[]): Cost {
   let packaging = ZERO;
   const problems = new Map<string, CostProblem>();
   for (const cost of costs) {
-    if (cost.total) total = total.add(cost.total);
-    if (cost.packaging !== ZERO) packaging = packaging.add(cost.packaging);
+    if (cost.total) total = plus(total, cost.total);
+    if (cost.packaging !== ZERO) packaging = plus(packaging, cost.packaging);
     for (const problem of cost.problems) {
       problems.set(`${problem.kind} ${sourceId(problem)}`, problem);
     }
@@ -83,10 +93,10 @@ export class Coster {
   }
 
   line(line: Line): Cost {
-    return this.portion(line, exact(line.quantity), line.unit);
+    return this.portion(line, line.quantity, line.unit);
   }
 
-  portion(source: Source, quantity: Exact, unit: Unit): Cost {
+  portion(source: Source, quantity: Decimal | Exact, unit: Unit): Cost {
     return scale(this.unitCost(source, unit), quantity);
   }
 
@@ -109,7 +119,8 @@ export class Coster {
       this.batchCosts.set(id, unknown({ kind: 'loop', batchId: id, name }));
     }
     for (const { id, name, lines } of order) {
-      this.batchCosts.set(id, this.lines(lines, { batchId: id, name }));
+      const cost = this.lines(lines, { batchId: id, name });
+      this.batchCosts.set(id, inLowestTerms(cost));
     }
     return this.batch(batch);
   }
@@ -134,7 +145,7 @@ export class Coster {
       const packaging = item.isPackaging ? total : ZERO;
       return share(source, item, unit, {
         cost: { total, packaging, problems: NO_PROBLEMS },
-        quantity: exact(pack.quantity).mul(item.yieldPercent).div(100),
+        quantity: over(times(pack.quantity, item.yieldPercent), '100'),
         unit: pack.unit,
       });
     }
@@ -157,7 +168,7 @@ function share(
 ): Cost {
   const converted = conversion(unit, whole.unit, measured);
   if (converted.factor) {
-    return scale(whole.cost, converted.factor.div(whole.quantity));
+    return scale(whole.cost, over(converted.factor, whole.quantity));
   }
   const named = { ...source, name: measured.name };
   return unknown(

@@ -1,6 +1,7 @@
 import {
   batch,
   book,
+  compareFractionsByValue,
   drink,
   item,
   line,
@@ -35,6 +36,8 @@ import {
   type BatchRecipe,
 } from '.';
 import type { Ingredient } from '../contracts/inventory';
+
+beforeAll(compareFractionsByValue);
 
 const beans = item('Beans', '1 g for 0.03');
 const milk = item('Milk', '1 ml for 0.002');

@@ -1,12 +1,7 @@
 import type { Pricing } from '../contracts/account';
 import type { Standing } from '../contracts/menu';
-import {
-  exact,
-  formatQuantity,
-  ONE,
-  type Decimal,
-  type Exact,
-} from '../numbers';
+import { exact, formatQuantity, type Decimal, type Exact } from '../numbers';
+import { minus, over, plus, times } from './unreduced';
 
 export interface Figures {
   cost: Exact | null;
@@ -28,13 +23,13 @@ export function pricingFor(
 }
 
 function taxFactor(pricing: Pricing): Exact {
-  return exact(pricing.taxPercent).div(100).add(ONE);
+  return over(plus(pricing.taxPercent, '100'), '100');
 }
 
 /** What the business keeps of a price. */
 export function netPrice(price: Decimal | Exact, pricing: Pricing): Exact {
   return pricing.pricesIncludeTax
-    ? exact(price).div(taxFactor(pricing))
+    ? over(price, taxFactor(pricing))
     : exact(price);
 }
 
@@ -47,11 +42,11 @@ export function figuresOf(
     return { cost, profit: null, marginPercent: null, standing: 'incomplete' };
   }
   const net = netPrice(price, pricing);
-  const profit = net.sub(cost);
+  const profit = minus(net, cost);
   if (net.equals(0)) {
     return { cost, profit, marginPercent: null, standing: 'no_price' };
   }
-  const marginPercent = profit.div(net.div(100));
+  const marginPercent = over(times(profit, '100'), net);
   const isBelow = marginPercent.lt(pricing.targetMarginPercent);
   return {
     cost,
@@ -63,7 +58,7 @@ export function figuresOf(
 
 /** The share of the price without tax that the cost takes. */
 export function costPercent({ marginPercent }: Figures): Exact | null {
-  return marginPercent && exact('100').sub(marginPercent);
+  return marginPercent && minus('100', marginPercent);
 }
 
 /** The lowest multiple of the price step that meets the target. */
@@ -71,11 +66,10 @@ export function suggestedPrice(
   cost: Exact | null,
   pricing: Pricing,
 ): Exact | null {
-  const costShare = ONE.sub(exact(pricing.targetMarginPercent).div(100));
+  const costShare = over(minus('100', pricing.targetMarginPercent), '100');
   if (!cost || cost.equals(0) || costShare.lte(0)) return null;
-  const step = exact(pricing.priceStep);
-  const costPerStep = netPrice(step, pricing).mul(costShare);
-  return cost.div(costPerStep).ceil().mul(step);
+  const costPerStep = times(netPrice(pricing.priceStep, pricing), costShare);
+  return times(over(cost, costPerStep).ceil(), pricing.priceStep);
 }
 
 /** A part as a percentage of a whole, when both are known. */

@@ -1,5 +1,5 @@
 import type { CostProblem } from '../contracts/menu';
-import { unitLabel } from '../units';
+import { describeMissing } from '../units';
 
 export function describeProblem(problem: CostProblem): string {
   const { name } = problem;
@@ -11,9 +11,7 @@ export function describeProblem(problem: CostProblem): string {
     case 'needs_density':
       return `${name} needs a density to go between weight and volume`;
     case 'needs_size':
-      return problem.unit === 'each'
-        ? `${name} needs the size of one piece`
-        : `${name} needs the size of one ${unitLabel(problem.unit)}`;
+      return `${name} needs ${describeMissing({ missing: 'size', unit: problem.unit })}`;
     case 'loop':
       return `${name} contains itself`;
     case 'not_found':

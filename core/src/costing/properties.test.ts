@@ -1,8 +1,11 @@
 import fc from 'fast-check';
-import { item, PRICING } from '../../test/recipe-book';
-import { exact, toDecimal } from '../numbers';
+import { compareFractionsByValue, item, PRICING } from '../../test/recipe-book';
+import { exact, toDecimal, ZERO } from '../numbers';
 import { conversion, STANDARD_UNITS } from '../units';
 import { Coster, figuresOf, suggestedPrice, type BatchRecipe } from '.';
+import { minus, over, plus, times } from './unreduced';
+
+beforeAll(compareFractionsByValue);
 
 const amount = fc
   .integer({ min: 1, max: 999_999 })
@@ -135,6 +138,23 @@ it('suggests the lowest price on the step that meets the target', () => {
       expect(
         figuresOf(cost, price.sub(rules.priceStep), rules).standing,
       ).not.toBe('on_target');
+    }),
+  );
+});
+
+it('gets the same answers without reducing fractions', () => {
+  const signed = fc
+    .tuple(amount, fc.boolean())
+    .map(([n, negative]) => (negative ? `-${n}` : n));
+  fc.assert(
+    fc.property(signed, signed, amount, (a, b, c) => {
+      const result = over(minus(times(a, b), plus(a, c)), c);
+      const expected = exact(a).mul(b).sub(exact(a).add(c)).div(c);
+      expect([toDecimal(result), result.compare(ZERO), result.ceil()]).toEqual([
+        toDecimal(expected),
+        expected.compare(ZERO),
+        expected.ceil(),
+      ]);
     }),
   );
 });
