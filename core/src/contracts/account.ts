@@ -35,7 +35,10 @@ export interface BusinessProfile {
 }
 
 /** Only owners get the pricing fields. */
-export type Business = BusinessProfile & Partial<Pricing>;
+export interface Business extends BusinessProfile, Partial<Pricing> {
+  /** The address that links and labels point at. */
+  publicUrl: string;
+}
 
 export interface CreateBusiness {
   name: string;

@@ -1,0 +1,230 @@
+CREATE TYPE "public"."member_role" AS ENUM('owner', 'employee');--> statement-breakpoint
+CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
+CREATE TYPE "public"."photo_owner_type" AS ENUM('equipment', 'inventory', 'document', 'receipt', 'maintenance', 'fault');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"member_id" uuid,
+	"sign_in_epoch" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sign_in_challenges" (
+	"link_hash" text PRIMARY KEY NOT NULL,
+	"link_expires_at" timestamp(3) with time zone NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text,
+	"code_expires_at" timestamp(3) with time zone NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"sign_in_epoch" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_in_challenges" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sign_in_counters" (
+	"bucket" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_in_counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "business_pricing" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"target_margin_percent" numeric DEFAULT '70' NOT NULL,
+	"prices_include_tax" boolean DEFAULT false NOT NULL,
+	"tax_percent" numeric DEFAULT '0' NOT NULL,
+	"price_step" numeric NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "business_pricing" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"currency" text NOT NULL,
+	"expiry_warn_days" integer DEFAULT 30 NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "businesses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"key" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	"reply" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_member_id_key_pk" PRIMARY KEY("member_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	CONSTRAINT "documents_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "equipment" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "equipment_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "equipment" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "faults" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"equipment_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "faults_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "faults" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "maintenance_logs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"equipment_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "maintenance_logs_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "maintenance_logs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "inventory_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "inventory_items_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "inventory_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"phone" text,
+	"role" "member_role" DEFAULT 'employee' NOT NULL,
+	"pay_rate" numeric,
+	"status" "member_status" DEFAULT 'invited' NOT NULL,
+	"sign_in_epoch" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "members_email_unique" UNIQUE("email"),
+	CONSTRAINT "members_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "members" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"owner_type" "photo_owner_type" NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"sort_order" integer NOT NULL,
+	"equipment_id" uuid GENERATED ALWAYS AS (case when owner_type = 'equipment' then owner_id end) STORED,
+	"inventory_id" uuid GENERATED ALWAYS AS (case when owner_type = 'inventory' then owner_id end) STORED,
+	"document_id" uuid GENERATED ALWAYS AS (case when owner_type = 'document' then owner_id end) STORED,
+	"receipt_id" uuid GENERATED ALWAYS AS (case when owner_type = 'receipt' then owner_id end) STORED,
+	"maintenance_id" uuid GENERATED ALWAYS AS (case when owner_type = 'maintenance' then owner_id end) STORED,
+	"fault_id" uuid GENERATED ALWAYS AS (case when owner_type = 'fault' then owner_id end) STORED,
+	CONSTRAINT "photos_storageKey_unique" UNIQUE("storage_key"),
+	CONSTRAINT "photos_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "photos" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	CONSTRAINT "receipts_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "receipts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "vendors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"notes" text,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "vendors_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "vendors" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_pricing" ADD CONSTRAINT "business_pricing_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment" ADD CONSTRAINT "equipment_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "faults" ADD CONSTRAINT "faults_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "faults" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "faults" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_logs" ADD CONSTRAINT "maintenance_logs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_logs" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_logs" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "inventory_id_fk" FOREIGN KEY ("business_id","inventory_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "document_id_fk" FOREIGN KEY ("business_id","document_id") REFERENCES "public"."documents"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "receipt_id_fk" FOREIGN KEY ("business_id","receipt_id") REFERENCES "public"."receipts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "maintenance_id_fk" FOREIGN KEY ("business_id","maintenance_id") REFERENCES "public"."maintenance_logs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "fault_id_fk" FOREIGN KEY ("business_id","fault_id") REFERENCES "public"."faults"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vendors" ADD CONSTRAINT "vendors_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_sort_order_index" ON "photos" USING btree ("owner_id","sort_order");--> statement-breakpoint
+CREATE POLICY "server_only" ON "sessions" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "server_only" ON "sign_in_challenges" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "server_only" ON "sign_in_counters" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "reads" ON "business_pricing" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "business_pricing" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (false);--> statement-breakpoint
+CREATE POLICY "updates" ON "business_pricing" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "business_pricing" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "reads" ON "businesses" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "businesses" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (false);--> statement-breakpoint
+CREATE POLICY "updates" ON "businesses" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "businesses" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "reads" ON "idempotency_keys" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and (member_id = (select current_member_id())));--> statement-breakpoint
+CREATE POLICY "inserts" ON "idempotency_keys" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and (member_id = (select current_member_id())));--> statement-breakpoint
+CREATE POLICY "updates" ON "idempotency_keys" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and (member_id = (select current_member_id())));--> statement-breakpoint
+CREATE POLICY "deletes" ON "idempotency_keys" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "reads" ON "documents" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "documents" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "documents" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "documents" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "equipment" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "equipment" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "equipment" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "equipment" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "faults" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "faults" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "faults" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "faults" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "maintenance_logs" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "maintenance_logs" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "maintenance_logs" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "maintenance_logs" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "inventory_items" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "inventory_items" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "inventory_items" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "inventory_items" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "members" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "members" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "members" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "members" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "reads" ON "photos" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'equipment' then exists (select from equipment record where record.id = owner_id and true) when 'inventory' then exists (select from inventory_items record where record.id = owner_id and true) when 'document' then exists (select from documents record where record.id = owner_id and true) when 'receipt' then exists (select from receipts record where record.id = owner_id and true) when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and true) when 'fault' then exists (select from faults record where record.id = owner_id and true) else false end));--> statement-breakpoint
+CREATE POLICY "inserts" ON "photos" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint
+CREATE POLICY "updates" ON "photos" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint
+CREATE POLICY "deletes" ON "photos" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint
+CREATE POLICY "reads" ON "receipts" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "receipts" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "receipts" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "receipts" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "vendors" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "vendors" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "vendors" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "vendors" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));

@@ -1,0 +1,61 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import { MEMBER_ROLE } from './policies';
+
+interface AnyDriverResult extends PgQueryResultHKT {
+  type: Record<'rows', this['row'][]>;
+}
+
+/** A Drizzle handle on either driver: the pool, or one transaction. */
+export type Db = PgDatabase<AnyDriverResult>;
+
+export type AccessMode = 'read' | 'write';
+
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+// A read sees one moment however many statements it takes.
+export const BEGIN: Record<AccessMode, string> = {
+  read: 'isolation level repeatable read, read only',
+  write: 'isolation level read committed',
+};
+
+export abstract class Database {
+  /**
+   * Passes over row policies: for sign-in and upkeep only. The embedded
+   * database has one connection, so using it inside a transaction hangs.
+   */
+  abstract readonly system: Db;
+
+  /** `setUp` is sent with the `begin`, which saves a round trip. */
+  abstract transaction<T>(
+    mode: AccessMode,
+    work: (tx: Db) => Promise<T>,
+    setUp?: string,
+  ): Promise<T>;
+
+  abstract migrate(): Promise<void>;
+  abstract vacuum(): Promise<void>;
+  abstract close(): Promise<void>;
+
+  asMember<T>(
+    memberId: string,
+    mode: AccessMode,
+    work: (tx: Db) => Promise<T>,
+  ): Promise<T> {
+    // SET takes no parameters, so the id is checked before it is spliced in.
+    if (!/^[0-9a-f-]{36}$/.test(memberId)) throw new Error('Not a member id');
+    const setUp = `set local role ${MEMBER_ROLE}; set local app.member_id = '${memberId}'`;
+    return this.transaction(mode, work, setUp);
+  }
+}
+
+export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
+  return (await db.execute(query)).rows as Row[];
+}
+
+/** Makes transactions that name the same thing take turns. */
+export async function lock(tx: Db, name: string): Promise<void> {
+  await tx.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
+  );
+}

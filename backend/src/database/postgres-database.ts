@@ -1,0 +1,99 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Pool, type PoolClient } from 'pg';
+import { SetupError } from '../config/setup-error';
+import {
+  BEGIN,
+  Database,
+  DRIZZLE_OPTIONS,
+  type AccessMode,
+  type Db,
+} from './database';
+import {
+  MIGRATIONS,
+  refuseNewerSchema,
+  storedSchemaVersion,
+} from './migrations';
+
+const CONNECTIONS = 16;
+const CONNECT_TIMEOUT_MS = 10_000;
+
+const on = (client: Pool | PoolClient): Db =>
+  drizzle(client, DRIZZLE_OPTIONS) as unknown as Db;
+
+export class PostgresDatabase extends Database {
+  readonly system: Db;
+  private readonly handles = new WeakMap<PoolClient, Db>();
+
+  private constructor(private readonly pool: Pool) {
+    super();
+    this.system = on(pool);
+  }
+
+  static async connect(url: string): Promise<PostgresDatabase> {
+    const pool = new Pool({
+      connectionString: url,
+      max: CONNECTIONS,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    });
+    // A lost connection fails its own query; unheard, it ends the process.
+    const ignore = (): void => {};
+    pool.on('error', ignore);
+    pool.on('connect', (client) => client.on('error', ignore));
+    try {
+      await pool.query('select 1');
+    } catch (error) {
+      await pool.end();
+      const { message, code } = error as NodeJS.ErrnoException;
+      throw new SetupError(
+        `Cannot use the database in DATABASE_URL: ${message || code}.`,
+      );
+    }
+    return new PostgresDatabase(pool);
+  }
+
+  async transaction<T>(
+    mode: AccessMode,
+    work: (tx: Db) => Promise<T>,
+    setUp = '',
+  ): Promise<T> {
+    const client = await this.pool.connect();
+    let broken = false;
+    try {
+      await client.query(`begin ${BEGIN[mode]}; ${setUp}`);
+      const result = await work(this.handleOf(client));
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  /** Servers that start together take turns; closing frees the lock. */
+  async migrate(): Promise<void> {
+    const client = await this.pool.connect();
+    try {
+      await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
+      refuseNewerSchema(await storedSchemaVersion(on(client)));
+      await migrate(drizzle(client), MIGRATIONS);
+    } finally {
+      client.release(true);
+    }
+  }
+
+  /** PostgreSQL's autovacuum does this. */
+  async vacuum(): Promise<void> {}
+
+  close(): Promise<void> {
+    return this.pool.end();
+  }
+
+  private handleOf(client: PoolClient): Db {
+    const handle = this.handles.get(client) ?? on(client);
+    this.handles.set(client, handle);
+    return handle;
+  }
+}
