@@ -1,3 +1,4 @@
+CREATE TYPE "public"."document_type" AS ENUM('permit', 'license', 'insurance', 'contract', 'other');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'employee');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
 CREATE TYPE "public"."photo_owner_type" AS ENUM('equipment', 'inventory', 'document', 'receipt', 'maintenance', 'fault');--> statement-breakpoint
@@ -61,6 +62,11 @@ ALTER TABLE "idempotency_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoin
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"type" "document_type" DEFAULT 'other' NOT NULL,
+	"title" text NOT NULL,
+	"issuer" text,
+	"issue_date" date,
+	"expiry_date" date,
 	CONSTRAINT "documents_businessId_id_unique" UNIQUE("business_id","id")
 );
 --> statement-breakpoint

@@ -30,7 +30,7 @@ const CSS = `
 td img { display: block; width: 24mm; height: 18mm; object-fit: contain; object-position: left; }
 .grand-total {
   display: flex; justify-content: space-between; margin: 12pt 0 8pt; padding: 8pt 6pt;
-  border-top: 2pt solid; font-size: 13pt; font-weight: 700; break-inside: avoid;
+  border-top: 2pt solid; font-size: 13pt; font-weight: 700; break-before: avoid; break-inside: avoid;
 }
 `;
 
@@ -40,7 +40,7 @@ const MACHINE_COLUMNS: Column[] = [
   PHOTO,
   { label: 'Equipment' },
   { label: 'Serial number', width: '34mm' },
-  { label: 'Purchase', width: '32mm' },
+  { label: 'Purchase', width: '36mm' },
   VALUE,
 ];
 const ITEM_COLUMNS: Column[] = [

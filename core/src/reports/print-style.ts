@@ -9,7 +9,10 @@ const RULE = '#D7DCE3';
 
 /** Names no paper size, so that one page suits both A4 and Letter. */
 export const PRINT_STYLE = `
-@page { margin: ${PAGE_MARGIN_MM}mm; }
+@page {
+  margin: ${PAGE_MARGIN_MM}mm;
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); color: ${MUTED}; font: 8pt sans-serif; }
+}
 * { box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body {
