@@ -1,0 +1,16 @@
+// Plain JavaScript, because it runs before anything is installed.
+import { spawnSync } from 'node:child_process';
+import { statSync } from 'node:fs';
+
+const changedAt = (file) =>
+  statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+
+if (
+  changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json')
+) {
+  const { status } = spawnSync(
+    'npm ci --include=dev --ignore-scripts --no-audit --no-fund',
+    { shell: true, stdio: 'inherit' },
+  );
+  process.exit(status ?? 1);
+}
