@@ -1,0 +1,43 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from './database';
+
+/** Matches any number of ids with one parameter; all rows without `ids`. */
+export function among(column: PgColumn, ids?: readonly string[]): SQL {
+  return ids ? sql`${column} = any(${`{${ids.join()}}`}::uuid[])` : sql`true`;
+}
+
+/**
+ * Inserts any number of rows in one statement with one parameter. A column
+ * that no row gives takes its default. With `replace`, a row whose id exists
+ * overwrites the given columns.
+ */
+export async function insertRows<Table extends PgTable>(
+  tx: Db,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+  { replace = false } = {},
+): Promise<void> {
+  if (rows.length === 0) return;
+  const given = Object.entries(getTableColumns(table)).filter(([key]) =>
+    rows.some((row) => key in row),
+  );
+  const list = (
+    write: (key: string, name: string, column: PgColumn) => string,
+  ): SQL =>
+    sql.raw(
+      given
+        .map(([key, column]) => {
+          const name = column.keyAsName ? toSnakeCase(key) : column.name;
+          return write(`"${key}"`, `"${name}"`, column);
+        })
+        .join(),
+    );
+  const overwrite = sql`on conflict (id) do update set ${list((_, name) => `${name} = excluded.${name}`)}`;
+  await tx.execute(sql`
+    insert into ${table} (${list((_, name) => name)})
+    select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
+      as given (${list((key, _, column) => `${key} ${column.getSQLType()}`)})
+    ${replace ? overwrite : sql``}`);
+}
