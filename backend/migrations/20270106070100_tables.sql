@@ -1,7 +1,9 @@
 CREATE TYPE "public"."document_type" AS ENUM('permit', 'license', 'insurance', 'contract', 'other');--> statement-breakpoint
+CREATE TYPE "public"."pin_precision" AS ENUM('exact', 'street', 'postcode', 'town');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'employee');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
 CREATE TYPE "public"."photo_owner_type" AS ENUM('equipment', 'inventory', 'document', 'receipt', 'maintenance', 'fault');--> statement-breakpoint
+CREATE TYPE "public"."pos_region" AS ENUM('sandbox', 'na', 'eu', 'latam');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
@@ -97,6 +99,32 @@ CREATE TABLE "maintenance_logs" (
 );
 --> statement-breakpoint
 ALTER TABLE "maintenance_logs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "event_assignments" (
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "event_assignments_event_id_member_id_pk" PRIMARY KEY("event_id","member_id")
+);
+--> statement-breakpoint
+ALTER TABLE "event_assignments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp(3) with time zone NOT NULL,
+	"ends_at" timestamp(3) with time zone NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"precision" "pin_precision",
+	"place" text,
+	"landmarks" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "events_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "ends_after_start" CHECK (ends_at > starts_at)
+);
+--> statement-breakpoint
+ALTER TABLE "events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "inventory_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
@@ -105,6 +133,17 @@ CREATE TABLE "inventory_items" (
 );
 --> statement-breakpoint
 ALTER TABLE "inventory_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "availability" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"weekday" smallint NOT NULL,
+	"start_time" text NOT NULL,
+	"end_time" text NOT NULL,
+	CONSTRAINT "is_a_slot" CHECK (weekday between 0 and 6 and start_time < end_time)
+);
+--> statement-breakpoint
+ALTER TABLE "availability" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
@@ -139,6 +178,16 @@ CREATE TABLE "photos" (
 );
 --> statement-breakpoint
 ALTER TABLE "photos" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "pos_links" (
+	"business_id" uuid PRIMARY KEY DEFAULT current_business_id() NOT NULL,
+	"region" "pos_region" NOT NULL,
+	"merchant_id" text NOT NULL,
+	"merchant_name" text NOT NULL,
+	"sealed_token" text NOT NULL,
+	"connected_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "pos_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "receipts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
@@ -170,7 +219,13 @@ ALTER TABLE "faults" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","m
 ALTER TABLE "maintenance_logs" ADD CONSTRAINT "maintenance_logs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "maintenance_logs" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "maintenance_logs" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_assignments" ADD CONSTRAINT "event_assignments_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_assignments" ADD CONSTRAINT "event_id_fk" FOREIGN KEY ("business_id","event_id") REFERENCES "public"."events"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_assignments" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "availability" ADD CONSTRAINT "availability_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "availability" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -179,9 +234,13 @@ ALTER TABLE "photos" ADD CONSTRAINT "document_id_fk" FOREIGN KEY ("business_id",
 ALTER TABLE "photos" ADD CONSTRAINT "receipt_id_fk" FOREIGN KEY ("business_id","receipt_id") REFERENCES "public"."receipts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "maintenance_id_fk" FOREIGN KEY ("business_id","maintenance_id") REFERENCES "public"."maintenance_logs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "fault_id_fk" FOREIGN KEY ("business_id","fault_id") REFERENCES "public"."faults"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pos_links" ADD CONSTRAINT "pos_links_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vendors" ADD CONSTRAINT "vendors_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "event_assignments_member_id_index" ON "event_assignments" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "events_by_end" ON "events" USING btree ("business_id","ends_at");--> statement-breakpoint
+CREATE INDEX "availability_business_id_member_id_index" ON "availability" USING btree ("business_id","member_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_sort_order_index" ON "photos" USING btree ("owner_id","sort_order");--> statement-breakpoint
 CREATE POLICY "server_only" ON "sessions" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
 CREATE POLICY "server_only" ON "sign_in_challenges" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
@@ -214,10 +273,22 @@ CREATE POLICY "reads" ON "maintenance_logs" AS PERMISSIVE FOR SELECT TO "coffee_
 CREATE POLICY "inserts" ON "maintenance_logs" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "maintenance_logs" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "maintenance_logs" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "event_assignments" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or member_id = (select current_member_id())));--> statement-breakpoint
+CREATE POLICY "inserts" ON "event_assignments" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "event_assignments" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "event_assignments" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "events" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or id in (select event_id from event_assignments where member_id = (select current_member_id()))));--> statement-breakpoint
+CREATE POLICY "inserts" ON "events" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "events" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "events" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "inventory_items" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
 CREATE POLICY "inserts" ON "inventory_items" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "inventory_items" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "inventory_items" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "availability" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or member_id = (select current_member_id())));--> statement-breakpoint
+CREATE POLICY "inserts" ON "availability" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or member_id = (select current_member_id())));--> statement-breakpoint
+CREATE POLICY "updates" ON "availability" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or member_id = (select current_member_id())));--> statement-breakpoint
+CREATE POLICY "deletes" ON "availability" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or member_id = (select current_member_id())));--> statement-breakpoint
 CREATE POLICY "reads" ON "members" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "inserts" ON "members" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "members" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
@@ -226,6 +297,10 @@ CREATE POLICY "reads" ON "photos" AS PERMISSIVE FOR SELECT TO "coffee_cart_membe
 CREATE POLICY "inserts" ON "photos" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint
 CREATE POLICY "updates" ON "photos" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint
 CREATE POLICY "deletes" ON "photos" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint
+CREATE POLICY "reads" ON "pos_links" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "pos_links" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "pos_links" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "pos_links" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "receipts" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "inserts" ON "receipts" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "receipts" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint

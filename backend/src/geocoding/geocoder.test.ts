@@ -1,11 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { distanceKm } from '@coffee-cart/core/places';
-import { Logger } from '@nestjs/common';
 import fc from 'fast-check';
 import { Geocoder } from './geocoder';
 
-const geocoder = new Geocoder();
+const geocoder = new Geocoder({}, console);
 
 describe('with the embedded data', () => {
   test.each([
@@ -118,9 +117,11 @@ describe('with a Nominatim server', () => {
   const json = (body) => (reply) => reply.end(JSON.stringify(body));
 
   beforeAll(async () => {
-    Logger.overrideLogger(false);
     await once(server.listen(0, '127.0.0.1'), 'listening');
-    nominatim = new Geocoder(`http://127.0.0.1:${server.address().port}/`);
+    nominatim = new Geocoder(
+      { geocoderUrl: `http://127.0.0.1:${server.address().port}` },
+      { print: () => {} },
+    );
   });
   afterAll(() => {
     server.close().closeAllConnections();

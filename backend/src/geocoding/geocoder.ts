@@ -1,5 +1,7 @@
 import type { Coordinates, Pin } from '@coffee-cart/core/contracts/events';
-import { Logger } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
+import { Terminal } from '../common/terminal';
+import { Settings } from '../config/settings';
 import { Gazetteer } from './gazetteer';
 import { matchArea, type Match } from './match-area';
 import { matchSpot } from './match-spot';
@@ -14,10 +16,12 @@ const loadGazetteer = (): Promise<Gazetteer> =>
   }));
 
 /** Turns an address into a pin, with no hosted service. */
+@Injectable()
 export class Geocoder {
-  private readonly logger = new Logger(Geocoder.name);
-
-  constructor(private readonly nominatimUrl?: string) {}
+  constructor(
+    private readonly settings: Settings,
+    private readonly terminal: Terminal,
+  ) {}
 
   async locate(address: string): Promise<Pin | null> {
     if (address.trim() === '') return null;
@@ -39,11 +43,12 @@ export class Geocoder {
   }
 
   private async askNominatim(address: string): Promise<Match | null> {
-    if (!this.nominatimUrl) return null;
+    const { geocoderUrl } = this.settings;
+    if (!geocoderUrl) return null;
     try {
-      return await searchNominatim(this.nominatimUrl, address);
+      return await searchNominatim(geocoderUrl, address);
     } catch (error) {
-      this.logger.warn(
+      this.terminal.print(
         `GEOCODER_URL failed (${(error as Error).message}), so the embedded data is used.`,
       );
       return null;

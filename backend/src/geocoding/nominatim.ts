@@ -24,7 +24,7 @@ export async function searchNominatim(
     format: 'jsonv2',
     limit: '1',
   });
-  const reply = await fetch(`${baseUrl.replace(/\/$/, '')}/search?${query}`, {
+  const reply = await fetch(`${baseUrl}/search?${query}`, {
     headers: { 'User-Agent': 'CoffeeCart/1.0' },
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });

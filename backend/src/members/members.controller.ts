@@ -1,12 +1,14 @@
 import type { Page } from '@coffee-cart/core/contracts/common';
+import type { LinkedMember, Member } from '@coffee-cart/core/contracts/members';
 import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { SignInService } from '../auth/sign-in.service';
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam, PageQuery } from '../common/dto';
+import { AppError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { InviteMemberDto, UpdateMemberDto } from './dto/member.dto';
-import { MembersService, type Member } from './members.service';
+import { MembersService } from './members.service';
 
 @Controller('members')
 export class MembersController {
@@ -32,18 +34,23 @@ export class MembersController {
   invite(
     @As() caller: Caller,
     @Body() input: InviteMemberDto,
-  ): Promise<Member> {
+  ): Promise<LinkedMember> {
     return this.thenSendLink(caller, (scope) => this.members.add(scope, input));
   }
 
   @Patch(':id')
   @For('owners', 'Change a member')
-  update(
+  async update(
     @As() caller: Caller,
     @IdParam() id: string,
     @Body() changes: UpdateMemberDto,
-  ): Promise<Member> {
-    return caller.write((scope) => this.members.update(scope, id, changes));
+  ): Promise<LinkedMember> {
+    const member = await caller.write((scope) =>
+      this.members.update(scope, id, changes),
+    );
+    return changes.email && member.status === 'invited'
+      ? this.sendLink(caller, member)
+      : member;
   }
 
   @Post(':id/deactivate')
@@ -54,7 +61,10 @@ export class MembersController {
 
   @Post(':id/reactivate')
   @For('owners', 'Reactivate a member and send them a new link')
-  reactivate(@As() caller: Caller, @IdParam() id: string): Promise<Member> {
+  reactivate(
+    @As() caller: Caller,
+    @IdParam() id: string,
+  ): Promise<LinkedMember> {
     return this.thenSendLink(caller, (scope) =>
       this.members.reactivate(scope, id),
     );
@@ -62,7 +72,10 @@ export class MembersController {
 
   @Post(':id/reset-sign-in')
   @For('owners', "End a member's sessions and send them a new link")
-  resetSignIn(@As() caller: Caller, @IdParam() id: string): Promise<Member> {
+  resetSignIn(
+    @As() caller: Caller,
+    @IdParam() id: string,
+  ): Promise<LinkedMember> {
     return this.thenSendLink(caller, (scope) =>
       this.members.resetSignIn(scope, id),
     );
@@ -71,9 +84,21 @@ export class MembersController {
   private async thenSendLink(
     caller: Caller,
     write: (scope: Scope) => Promise<Member>,
-  ): Promise<Member> {
-    const member = await caller.write(write);
-    await this.signIn.invite(member.email, caller.identity.business.name);
-    return member;
+  ): Promise<LinkedMember> {
+    return this.sendLink(caller, await caller.write(write));
+  }
+
+  /** The member is saved by now, so a mail failure must not read as a failed save. */
+  private async sendLink(
+    caller: Caller,
+    member: Member,
+  ): Promise<LinkedMember> {
+    try {
+      await this.signIn.invite(member.email, caller.identity.business.name);
+      return member;
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      return { ...member, mailProblem: error.message };
+    }
   }
 }

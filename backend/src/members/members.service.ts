@@ -1,21 +1,25 @@
 import type { Page } from '@coffee-cart/core/contracts/common';
+import type {
+  InviteMember,
+  Member,
+  UpdateMember,
+} from '@coffee-cart/core/contracts/members';
 import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { PageQuery } from '../common/dto';
+import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { lock } from '../database/database';
 import { alphabetically } from '../database/paging';
 import { hasChanges, one } from '../database/records';
-import type { InviteMemberDto, UpdateMemberDto } from './dto/member.dto';
+import { sqlFailure, UNIQUE_VIOLATION } from '../database/sql-failure';
 import {
   AddressTakenError,
   LastOwnerError,
   MemberDeactivatedError,
 } from './members.errors';
 import { members } from './members.schema';
-
-export type Member = Omit<typeof members.$inferSelect, 'signInEpoch'>;
 
 const { signInEpoch, ...columns } = getTableColumns(members);
 const REVOKE_SIGN_INS = { signInEpoch: sql`${signInEpoch} + 1` };
@@ -40,7 +44,7 @@ export class MembersService {
     );
   }
 
-  async add({ tx, now }: Scope, input: InviteMemberDto): Promise<Member> {
+  async add({ tx, now }: Scope, input: InviteMember): Promise<Member> {
     const [member] = await tx
       .insert(members)
       .values({ ...input, createdAt: now })
@@ -53,8 +57,9 @@ export class MembersService {
   async update(
     scope: Scope,
     id: string,
-    changes: UpdateMemberDto,
+    { email, ...changes }: UpdateMember,
   ): Promise<Member> {
+    if (email) await this.readdress(scope, id, email);
     if (changes.role === 'employee') await this.keepAnotherOwner(scope, id);
     return hasChanges(changes)
       ? this.set(scope, id, changes)
@@ -77,6 +82,28 @@ export class MembersService {
     const member = await this.set(scope, id, REVOKE_SIGN_INS);
     if (member.status === 'deactivated') throw new MemberDeactivatedError();
     return member;
+  }
+
+  /** Puts a mistyped invitation right, and cancels the one that went astray. */
+  private async readdress(
+    scope: Scope,
+    id: string,
+    email: string,
+  ): Promise<void> {
+    const member = await this.get(scope, id);
+    if (member.email === email) return;
+    if (member.status !== 'invited') {
+      throw new InvalidError({
+        email: 'Cannot change once the invitation is accepted.',
+      });
+    }
+    try {
+      await this.set(scope, id, { email, ...REVOKE_SIGN_INS });
+    } catch (error) {
+      throw sqlFailure(error).code === UNIQUE_VIOLATION
+        ? new AddressTakenError()
+        : error;
+    }
   }
 
   /** Owners who act at once take turns, so both cannot pass this check. */

@@ -32,6 +32,10 @@ export class CloverError extends Error {
   get isRefusal(): boolean {
     return this.status === 401 || this.status === 403 || this.status === 404;
   }
+
+  get isBusy(): boolean {
+    return this.status === 429;
+  }
 }
 
 type Get = <T>(path: string, query?: Record<string, string>) => Promise<T>;
@@ -39,7 +43,7 @@ type Get = <T>(path: string, query?: Record<string, string>) => Promise<T>;
 export class CloverClient {
   constructor(
     /** Replaces the regions' hosts. */
-    private readonly baseUrl?: string,
+    private readonly baseUrl: string | null,
     private readonly timeoutMs = TIMEOUT_MS,
   ) {}
 
@@ -73,7 +77,7 @@ export class CloverClient {
     { region, merchantId, token }: LinkPos,
     work: (get: Get) => Promise<T>,
   ): Promise<T> {
-    const host = (this.baseUrl ?? HOSTS[region]).replace(/\/$/, '');
+    const host = this.baseUrl ?? HOSTS[region];
     const merchant = `${host}/v3/merchants/${encodeURIComponent(merchantId)}`;
     const signal = AbortSignal.timeout(this.timeoutMs);
 

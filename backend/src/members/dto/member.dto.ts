@@ -1,8 +1,8 @@
+import type { InviteMember } from '@coffee-cart/core/contracts/members';
 import { ROLES, type Role } from '@coffee-cart/core/permissions';
-import { OmitType } from '@nestjs/swagger';
 import { Amount, ChangesTo, Email, Line, OneOf } from '../../common/fields';
 
-export class InviteMemberDto {
+export class InviteMemberDto implements InviteMember {
   @Line() name!: string;
   @Email() email!: string;
   @OneOf(ROLES, { optional: true }) role?: Role;
@@ -10,6 +10,4 @@ export class InviteMemberDto {
   @Amount({ nullable: true }) payRate?: string | null;
 }
 
-export class UpdateMemberDto extends ChangesTo(
-  OmitType(InviteMemberDto, ['email']),
-) {}
+export class UpdateMemberDto extends ChangesTo(InviteMemberDto) {}
