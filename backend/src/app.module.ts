@@ -17,6 +17,7 @@ import { PosModule } from './pos/pos.module';
 import { ReceiptsModule } from './receipts/receipts.module';
 import { RecipesModule } from './recipes/recipes.module';
 import { ReportsModule } from './reports/reports.module';
+import { UpkeepModule } from './upkeep/upkeep.module';
 import { VendorsModule } from './vendors/vendors.module';
 import { HealthController } from './common/health.controller';
 import { PlatformModule, type Platform } from './common/platform.module';
@@ -42,6 +43,7 @@ import { PlatformModule, type Platform } from './common/platform.module';
     ReceiptsModule,
     ImportsModule,
     HomeModule,
+    UpkeepModule,
   ],
   controllers: [HealthController],
 })

@@ -28,7 +28,27 @@ program
   .description('serve a sample business, apart from your own data')
   .action(async () => (await import('./cli/demo')).demo(settings()));
 
+program
+  .command('backup')
+  .description('write the database and the photos to one archive')
+  .argument('[file]', 'where to write it (default: in DATA_DIR/backups)')
+  .action(async (file?: string) =>
+    (await import('./cli/backup')).backup(settings(), file),
+  );
+
+program
+  .command('restore')
+  .description('load an archive, with the server stopped')
+  .argument('<file>', 'an archive that backup wrote')
+  .option('--force', 'replace the data that is there')
+  .action(async (file: string, { force = false }) =>
+    (await import('./cli/restore')).restore(settings(), file, force),
+  );
+
 program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof SetupError ? error.message : error);
+  const isSystemRefusal = error instanceof Error && 'syscall' in error;
+  console.error(
+    error instanceof SetupError || isSystemRefusal ? error.message : error,
+  );
   process.exit(1);
 });

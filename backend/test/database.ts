@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { PGlite } from '@electric-sql/pglite';
 import { Client } from 'pg';
 import { EmbeddedDatabase } from '../src/database/embedded-database';
+import { migrate } from '../src/database/migrations';
 import { PostgresDatabase } from '../src/database/postgres-database';
 
 export async function createPostgresDatabase(clusterUrl: string) {
@@ -21,7 +22,7 @@ export async function newDatabase() {
   if (TEST_DATABASE_URL) {
     const url = await createPostgresDatabase(TEST_DATABASE_URL);
     const database = await PostgresDatabase.connect(url);
-    await database.migrate();
+    await migrate(database);
     return database;
   }
   const loadDataDir = new Blob([await readFile(TEST_DATABASE_TEMPLATE!)]);

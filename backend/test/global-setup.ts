@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { EmbeddedDatabase } from '../src/database/embedded-database';
-import { MIGRATIONS } from '../src/database/migrations';
+import { migrate, MIGRATIONS } from '../src/database/migrations';
 
 /** Migrates one embedded database, which every test file starts a copy of. */
 export default async function prepareTemplate() {
@@ -16,7 +16,7 @@ export default async function prepareTemplate() {
   if (existsSync(file)) return;
 
   const client = await PGlite.create();
-  await new EmbeddedDatabase(client).migrate();
+  await migrate(new EmbeddedDatabase(client));
   const dump = await client.dumpDataDir('none');
   await client.close();
   writeFileSync(

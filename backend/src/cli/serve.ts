@@ -4,6 +4,7 @@ import type { Platform } from '../common/platform.module';
 import type { Settings } from '../config/settings';
 import { SetupError } from '../config/setup-error';
 import type { Database } from '../database/database';
+import { migrate } from '../database/migrations';
 
 const GRACE_MS = 5000;
 // Longer than a proxy's, which would otherwise reuse a closing connection.
@@ -35,7 +36,7 @@ export async function serve(
   ]);
   const { host, port } = platform.settings;
   try {
-    await database.migrate();
+    await migrate(database);
     const app = await createApp({ ...platform, database });
     app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
     await app.listen(port, host);

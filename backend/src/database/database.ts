@@ -33,9 +33,11 @@ export abstract class Database {
     setUp?: string,
   ): Promise<T>;
 
-  abstract migrate(): Promise<void>;
-  abstract vacuum(): Promise<void>;
   abstract close(): Promise<void>;
+
+  // PostgreSQL's autovacuum does these two; the embedded database has none.
+  async vacuum(): Promise<void> {}
+  async refreshStatistics(): Promise<void> {}
 
   asMember<T>(
     memberId: string,

@@ -1,4 +1,4 @@
-import { lock } from 'proper-lockfile';
+import { check, lock } from 'proper-lockfile';
 import { SetupError } from '../config/setup-error';
 
 const STALE_MS = 10_000;
@@ -26,4 +26,8 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
       `${folder} is in use by another Coffee Cart server. Stop that one, or set another DATA_DIR.`,
     );
   }
+}
+
+export function isFolderLocked(folder: string): Promise<boolean> {
+  return check(folder, { realpath: false, stale: STALE_MS });
 }

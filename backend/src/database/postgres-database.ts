@@ -1,5 +1,4 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Pool, type PoolClient } from 'pg';
 import { SetupError } from '../config/setup-error';
 import {
@@ -9,11 +8,6 @@ import {
   type AccessMode,
   type Db,
 } from './database';
-import {
-  MIGRATIONS,
-  refuseNewerSchema,
-  storedSchemaVersion,
-} from './migrations';
 
 const CONNECTIONS = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -71,21 +65,6 @@ export class PostgresDatabase extends Database {
       client.release(broken);
     }
   }
-
-  /** Servers that start together take turns; closing frees the lock. */
-  async migrate(): Promise<void> {
-    const client = await this.pool.connect();
-    try {
-      await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
-      refuseNewerSchema(await storedSchemaVersion(on(client)));
-      await migrate(drizzle(client), MIGRATIONS);
-    } finally {
-      client.release(true);
-    }
-  }
-
-  /** PostgreSQL's autovacuum does this. */
-  async vacuum(): Promise<void> {}
 
   close(): Promise<void> {
     return this.pool.end();

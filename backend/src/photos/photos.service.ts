@@ -20,7 +20,7 @@ import { OWNER_TABLES, photos } from './photos.schema';
 const { id, ownerType, ownerId, storageKey, sortOrder } = photos;
 const columns = { id, ownerType, ownerId, storageKey, sortOrder };
 
-/** A deleted photo's files stay until the nightly sweep, for backups under way. */
+/** A deleted photo's files stay until the `Sweeper` clears them. */
 @Injectable()
 export class PhotosService {
   constructor(private readonly storage: MediaStorage) {}

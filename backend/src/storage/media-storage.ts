@@ -6,7 +6,11 @@ import {
   type PhotoSize,
 } from '@coffee-cart/core/contracts/photos';
 import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { Clock } from '../common/clock';
 import { Settings } from '../config/settings';
+import { Database } from '../database/database';
+import { mediaFiles } from './media.schema';
 
 export const MEDIA_FOLDER = 'media';
 
@@ -19,20 +23,21 @@ export function mediaFileName(key: string, size: PhotoSize): string {
 export class MediaStorage {
   readonly folder: string;
 
-  constructor({ dataDir }: Settings) {
+  constructor(
+    { dataDir }: Settings,
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {
     this.folder = join(dataDir, MEDIA_FOLDER);
   }
 
   async add(images: Record<PhotoSize, Buffer>): Promise<string> {
     const key = randomUUID();
+    const createdAt = this.clock.now().toISOString();
+    await this.database.system.insert(mediaFiles).values({ key, createdAt });
     await mkdir(this.folder, { recursive: true });
-    try {
-      for (const size of PHOTO_SIZES) {
-        await writeFile(this.pathOf(key, size), images[size], { flush: true });
-      }
-    } catch (error) {
-      await this.remove(key);
-      throw error;
+    for (const size of PHOTO_SIZES) {
+      await writeFile(this.pathOf(key, size), images[size], { flush: true });
     }
     return key;
   }
@@ -45,6 +50,9 @@ export class MediaStorage {
     for (const size of PHOTO_SIZES) {
       await rm(this.pathOf(key, size), { force: true });
     }
+    await this.database.system
+      .delete(mediaFiles)
+      .where(eq(mediaFiles.key, key));
   }
 
   pathOf(key: string, size: PhotoSize = 'full'): string {
