@@ -10,6 +10,7 @@ import { AppError } from './common/errors';
 import type { Platform } from './common/platform.module';
 import { requestLog } from './common/request-log';
 import { DtoPipe } from './common/validation.pipe';
+import { diskReserve } from './http/disk-reserve';
 import { serveOpenApi } from './http/open-api';
 import { securityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
@@ -47,7 +48,12 @@ export async function createApp(
   app.set('etag', false);
   app.use(securityHeaders(settings));
   serveWebApp(app);
-  app.use(requestLog(terminal), compression(), apiDefaults);
+  app.use(
+    requestLog(terminal),
+    compression(),
+    apiDefaults,
+    diskReserve(settings),
+  );
   app.useBodyParser('json', { limit: LIMITS.jsonBytes });
   app.useGlobalPipes(new DtoPipe());
   app.useGlobalFilters(new ErrorFilter(terminal));

@@ -9,14 +9,16 @@ import { RateLimitGuard } from './rate-limit.guard';
 import { SessionsService } from './sessions.service';
 import { SignInLimits } from './sign-in-limits';
 import { SignInService } from './sign-in.service';
+import { WindowCounts } from './window-counts';
 
 @Module({
   imports: [
     ThrottlerModule.forRootAsync({
       inject: [Settings],
-      useFactory: ({ rateLimitPerMinute }: Settings) => [
-        { ttl: 60_000, limit: rateLimitPerMinute },
-      ],
+      useFactory: ({ rateLimitPerMinute }: Settings) => ({
+        throttlers: [{ ttl: 60_000, limit: rateLimitPerMinute }],
+        storage: new WindowCounts(),
+      }),
     }),
   ],
   controllers: [AuthController],

@@ -13,7 +13,12 @@ import {
   UNIQUE_VIOLATION,
   type SqlFailure,
 } from '../database/sql-failure';
-import { AppError, ForbiddenError, InvalidError } from './errors';
+import {
+  AppError,
+  DiskFullError,
+  ForbiddenError,
+  InvalidError,
+} from './errors';
 import { Terminal } from './terminal';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
@@ -55,10 +60,7 @@ function fromSystem(failure: SqlFailure): AppError | undefined {
   if (BAD_VALUE.test(code)) {
     return new InvalidError('A value is out of range or in the wrong form.');
   }
-  if (DISK_FULL.test(code)) {
-    const message = "The server's disk is full, so this was not saved.";
-    return new AppError(507, 'disk_full', message);
-  }
+  if (DISK_FULL.test(code)) return new DiskFullError();
   if (TRY_AGAIN.test(code) || CONNECTION_LOST.test(failure.message)) {
     const message = 'The database is not answering. Try again in a moment.';
     return new AppError(503, 'unavailable', message);

@@ -45,6 +45,16 @@ export class StaleError extends AppError {
   }
 }
 
+export class DiskFullError extends AppError {
+  constructor() {
+    super(
+      507,
+      'disk_full',
+      "The server's disk is full, so this was not saved.",
+    );
+  }
+}
+
 export class RateLimitedError extends AppError {
   constructor(message = 'Too many requests. Wait a minute and try again.') {
     super(429, 'rate_limited', message);
