@@ -1,5 +1,6 @@
 CREATE TYPE "public"."document_type" AS ENUM('permit', 'license', 'insurance', 'contract', 'other');--> statement-breakpoint
 CREATE TYPE "public"."pin_precision" AS ENUM('exact', 'street', 'postcode', 'town');--> statement-breakpoint
+CREATE TYPE "public"."movement_reason" AS ENUM('opening', 'adjustment', 'count', 'receipt', 'import', 'unit_change');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'employee');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
 CREATE TYPE "public"."photo_owner_type" AS ENUM('equipment', 'inventory', 'document', 'receipt', 'maintenance', 'fault');--> statement-breakpoint
@@ -129,10 +130,75 @@ CREATE TABLE "inventory_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
 	"name" text NOT NULL,
-	CONSTRAINT "inventory_items_businessId_id_unique" UNIQUE("business_id","id")
+	"category" text NOT NULL,
+	"unit" text NOT NULL,
+	"reorder_level" numeric NOT NULL,
+	"adjust_step" numeric NOT NULL,
+	"density" numeric,
+	"unit_sizes" json NOT NULL,
+	"yield_percent" numeric NOT NULL,
+	"is_packaging" boolean NOT NULL,
+	CONSTRAINT "inventory_items_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "step_is_positive" CHECK (adjust_step > 0)
 );
 --> statement-breakpoint
 ALTER TABLE "inventory_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "item_costs" (
+	"inventory_item_id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"vendor_id" uuid,
+	"pack" json,
+	"unit_cost" numeric
+);
+--> statement-breakpoint
+ALTER TABLE "item_costs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "item_prices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"inventory_item_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"recorded_at" timestamp(3) with time zone NOT NULL,
+	"quantity" numeric NOT NULL,
+	"unit" text NOT NULL,
+	"price" numeric NOT NULL,
+	"count" integer,
+	"vendor_id" uuid,
+	"receipt_id" uuid,
+	CONSTRAINT "pack_is_not_empty" CHECK (quantity > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "item_prices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_levels" (
+	"inventory_item_id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"quantity" numeric NOT NULL,
+	"unit" text NOT NULL,
+	"counted_at" timestamp(3) with time zone,
+	"movement_count" integer NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "stock_is_not_negative" CHECK (quantity >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "stock_levels" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_movements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"inventory_item_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"reason" "movement_reason" NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"member_id" uuid NOT NULL,
+	"member_name" text NOT NULL,
+	"unit" text NOT NULL,
+	"asked" numeric NOT NULL,
+	"applied" numeric NOT NULL,
+	"quantity_after" numeric NOT NULL,
+	"superseded" boolean NOT NULL,
+	"receipt_id" uuid,
+	CONSTRAINT "stock_movements_inventoryItemId_position_unique" UNIQUE("inventory_item_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "stock_movements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "availability" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
@@ -230,6 +296,17 @@ ALTER TABLE "event_assignments" ADD CONSTRAINT "event_id_fk" FOREIGN KEY ("busin
 ALTER TABLE "event_assignments" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_costs" ADD CONSTRAINT "item_costs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_costs" ADD CONSTRAINT "inventory_item_id_fk" FOREIGN KEY ("business_id","inventory_item_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_costs" ADD CONSTRAINT "vendor_id_fk" FOREIGN KEY ("business_id","vendor_id") REFERENCES "public"."vendors"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_prices" ADD CONSTRAINT "item_prices_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_prices" ADD CONSTRAINT "inventory_item_id_fk" FOREIGN KEY ("business_id","inventory_item_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_prices" ADD CONSTRAINT "vendor_id_fk" FOREIGN KEY ("business_id","vendor_id") REFERENCES "public"."vendors"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "inventory_item_id_fk" FOREIGN KEY ("business_id","inventory_item_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "inventory_item_id_fk" FOREIGN KEY ("business_id","inventory_item_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availability" ADD CONSTRAINT "availability_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availability" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -246,6 +323,9 @@ ALTER TABLE "vendors" ADD CONSTRAINT "vendors_business_id_businesses_id_fk" FORE
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "event_assignments_member_id_index" ON "event_assignments" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "events_by_end" ON "events" USING btree ("business_id","ends_at");--> statement-breakpoint
+CREATE INDEX "item_prices_inventory_item_id_date_index" ON "item_prices" USING btree ("inventory_item_id","date");--> statement-breakpoint
+CREATE INDEX "item_prices_receipt_id_index" ON "item_prices" USING btree ("receipt_id") WHERE receipt_id is not null;--> statement-breakpoint
+CREATE INDEX "stock_movements_receipt_id_index" ON "stock_movements" USING btree ("receipt_id") WHERE receipt_id is not null;--> statement-breakpoint
 CREATE INDEX "availability_business_id_member_id_index" ON "availability" USING btree ("business_id","member_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_sort_order_index" ON "photos" USING btree ("owner_id","sort_order");--> statement-breakpoint
 CREATE POLICY "server_only" ON "sessions" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
@@ -291,6 +371,22 @@ CREATE POLICY "reads" ON "inventory_items" AS PERMISSIVE FOR SELECT TO "coffee_c
 CREATE POLICY "inserts" ON "inventory_items" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "inventory_items" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "inventory_items" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "item_costs" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "item_costs" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "item_costs" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "item_costs" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "item_prices" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "item_prices" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "item_prices" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "item_prices" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "stock_levels" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "stock_levels" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "stock_levels" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "stock_levels" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "reads" ON "stock_movements" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "stock_movements" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and (member_id = (select current_member_id())));--> statement-breakpoint
+CREATE POLICY "updates" ON "stock_movements" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "deletes" ON "stock_movements" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
 CREATE POLICY "reads" ON "availability" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or member_id = (select current_member_id())));--> statement-breakpoint
 CREATE POLICY "inserts" ON "availability" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or member_id = (select current_member_id())));--> statement-breakpoint
 CREATE POLICY "updates" ON "availability" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or member_id = (select current_member_id())));--> statement-breakpoint
