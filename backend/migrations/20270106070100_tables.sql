@@ -1,4 +1,10 @@
 CREATE TYPE "public"."document_type" AS ENUM('permit', 'license', 'insurance', 'contract', 'other');--> statement-breakpoint
+CREATE TYPE "public"."cover_kind" AS ENUM('full', 'parts', 'labour');--> statement-breakpoint
+CREATE TYPE "public"."care_period" AS ENUM('day', 'week', 'month');--> statement-breakpoint
+CREATE TYPE "public"."log_kind" AS ENUM('cleaning', 'service', 'repair', 'inspection');--> statement-breakpoint
+CREATE TYPE "public"."schedule_mode" AS ENUM('fixed', 'from_completion');--> statement-breakpoint
+CREATE TYPE "public"."claim_state" AS ENUM('draft', 'submitted', 'approved', 'paid', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."equipment_status" AS ENUM('active', 'needs_repair', 'in_repair', 'retired');--> statement-breakpoint
 CREATE TYPE "public"."pin_precision" AS ENUM('exact', 'street', 'postcode', 'town');--> statement-breakpoint
 CREATE TYPE "public"."movement_reason" AS ENUM('opening', 'adjustment', 'count', 'receipt', 'import', 'unit_change');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'employee');--> statement-breakpoint
@@ -74,10 +80,49 @@ CREATE TABLE "documents" (
 );
 --> statement-breakpoint
 ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "warranty_covers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"equipment_id" uuid NOT NULL,
+	"kind" "cover_kind" DEFAULT 'full' NOT NULL,
+	"provider" text,
+	"terms" text,
+	"start_date" date,
+	"end_date" date,
+	"length_months" integer,
+	"is_main" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "warranty_covers_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "end_or_length" CHECK (end_date is null or length_months is null)
+);
+--> statement-breakpoint
+ALTER TABLE "warranty_covers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "care_schedules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"equipment_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"kind" "log_kind" DEFAULT 'service' NOT NULL,
+	"instructions" text,
+	"every" integer NOT NULL,
+	"period" "care_period" NOT NULL,
+	"mode" "schedule_mode" DEFAULT 'fixed' NOT NULL,
+	"first_due" date NOT NULL,
+	CONSTRAINT "care_schedules_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "every_positive" CHECK (every > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "care_schedules" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "equipment" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
 	"name" text NOT NULL,
+	"category" text,
+	"make" text,
+	"model" text,
+	"serial" text,
+	"location" text,
+	"notes" text,
+	"purchase_date" date,
 	CONSTRAINT "equipment_businessId_id_unique" UNIQUE("business_id","id")
 );
 --> statement-breakpoint
@@ -86,7 +131,13 @@ CREATE TABLE "faults" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
 	"equipment_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"reported_at" timestamp(3) with time zone NOT NULL,
+	"note" text NOT NULL,
 	"member_id" uuid NOT NULL,
+	"author_name" text NOT NULL,
+	"resolved_at" timestamp(3) with time zone,
+	"repair_log_id" uuid,
 	CONSTRAINT "faults_businessId_id_unique" UNIQUE("business_id","id")
 );
 --> statement-breakpoint
@@ -95,11 +146,66 @@ CREATE TABLE "maintenance_logs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
 	"equipment_id" uuid NOT NULL,
+	"kind" "log_kind" NOT NULL,
+	"date" date NOT NULL,
+	"description" text NOT NULL,
+	"schedule_id" uuid,
+	"early_for" date,
 	"member_id" uuid NOT NULL,
+	"author_name" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "maintenance_logs_businessId_id_unique" UNIQUE("business_id","id")
 );
 --> statement-breakpoint
 ALTER TABLE "maintenance_logs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "warranty_claims" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"reference" text,
+	"state" "claim_state" DEFAULT 'draft' NOT NULL,
+	"amount_recovered" numeric
+);
+--> statement-breakpoint
+ALTER TABLE "warranty_claims" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "equipment_finances" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"purchase_price" numeric,
+	"current_value" numeric,
+	"useful_life_months" integer,
+	"salvage_value" numeric,
+	"vendor_id" uuid,
+	"receipt_id" uuid,
+	"from_receipt" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "equipment_finances" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "maintenance_costs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"cost" numeric,
+	"vendor_id" uuid,
+	"receipt_id" uuid
+);
+--> statement-breakpoint
+ALTER TABLE "maintenance_costs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "status_changes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"equipment_id" uuid NOT NULL,
+	"status" "equipment_status" NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"reason" text NOT NULL,
+	"fault_id" uuid,
+	"member_id" uuid NOT NULL,
+	"author_name" text NOT NULL,
+	CONSTRAINT "status_changes_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "status_changes_businessId_equipmentId_at_unique" UNIQUE("business_id","equipment_id","at"),
+	CONSTRAINT "status_changes_businessId_faultId_unique" UNIQUE("business_id","fault_id")
+);
+--> statement-breakpoint
+ALTER TABLE "status_changes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "event_assignments" (
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -284,13 +390,31 @@ ALTER TABLE "business_pricing" ADD CONSTRAINT "business_pricing_business_id_busi
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "warranty_covers" ADD CONSTRAINT "warranty_covers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "warranty_covers" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_schedules" ADD CONSTRAINT "care_schedules_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_schedules" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "faults" ADD CONSTRAINT "faults_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "faults" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "faults" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "faults" ADD CONSTRAINT "repair_log_id_fk" FOREIGN KEY ("business_id","repair_log_id") REFERENCES "public"."maintenance_logs"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "faults" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "maintenance_logs" ADD CONSTRAINT "maintenance_logs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "maintenance_logs" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_logs" ADD CONSTRAINT "schedule_id_fk" FOREIGN KEY ("business_id","schedule_id") REFERENCES "public"."care_schedules"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "maintenance_logs" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "warranty_claims" ADD CONSTRAINT "warranty_claims_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "warranty_claims" ADD CONSTRAINT "id_fk" FOREIGN KEY ("business_id","id") REFERENCES "public"."faults"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment_finances" ADD CONSTRAINT "equipment_finances_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment_finances" ADD CONSTRAINT "id_fk" FOREIGN KEY ("business_id","id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment_finances" ADD CONSTRAINT "vendor_id_fk" FOREIGN KEY ("business_id","vendor_id") REFERENCES "public"."vendors"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_costs" ADD CONSTRAINT "maintenance_costs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_costs" ADD CONSTRAINT "id_fk" FOREIGN KEY ("business_id","id") REFERENCES "public"."maintenance_logs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_costs" ADD CONSTRAINT "vendor_id_fk" FOREIGN KEY ("business_id","vendor_id") REFERENCES "public"."vendors"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_changes" ADD CONSTRAINT "status_changes_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_changes" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_changes" ADD CONSTRAINT "fault_id_fk" FOREIGN KEY ("business_id","fault_id") REFERENCES "public"."faults"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_changes" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_assignments" ADD CONSTRAINT "event_assignments_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_assignments" ADD CONSTRAINT "event_id_fk" FOREIGN KEY ("business_id","event_id") REFERENCES "public"."events"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_assignments" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -321,6 +445,14 @@ ALTER TABLE "pos_links" ADD CONSTRAINT "pos_links_business_id_businesses_id_fk" 
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vendors" ADD CONSTRAINT "vendors_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "warranty_covers_business_id_equipment_id_index" ON "warranty_covers" USING btree ("business_id","equipment_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_main_cover" ON "warranty_covers" USING btree ("equipment_id") WHERE is_main;--> statement-breakpoint
+CREATE INDEX "care_schedules_business_id_equipment_id_index" ON "care_schedules" USING btree ("business_id","equipment_id");--> statement-breakpoint
+CREATE INDEX "faults_business_id_equipment_id_index" ON "faults" USING btree ("business_id","equipment_id");--> statement-breakpoint
+CREATE INDEX "faults_business_id_repair_log_id_index" ON "faults" USING btree ("business_id","repair_log_id");--> statement-breakpoint
+CREATE INDEX "maintenance_logs_business_id_equipment_id_date_id_index" ON "maintenance_logs" USING btree ("business_id","equipment_id","date","id");--> statement-breakpoint
+CREATE INDEX "maintenance_logs_business_id_schedule_id_date_index" ON "maintenance_logs" USING btree ("business_id","schedule_id","date");--> statement-breakpoint
+CREATE INDEX "maintenance_costs_receipt_id_index" ON "maintenance_costs" USING btree ("receipt_id");--> statement-breakpoint
 CREATE INDEX "event_assignments_member_id_index" ON "event_assignments" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "events_by_end" ON "events" USING btree ("business_id","ends_at");--> statement-breakpoint
 CREATE INDEX "item_prices_inventory_item_id_date_index" ON "item_prices" USING btree ("inventory_item_id","date");--> statement-breakpoint
@@ -347,18 +479,42 @@ CREATE POLICY "reads" ON "documents" AS PERMISSIVE FOR SELECT TO "coffee_cart_me
 CREATE POLICY "inserts" ON "documents" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "documents" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "documents" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "warranty_covers" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "warranty_covers" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "warranty_covers" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "warranty_covers" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "care_schedules" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "care_schedules" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "care_schedules" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "care_schedules" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "equipment" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
 CREATE POLICY "inserts" ON "equipment" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "equipment" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "equipment" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "faults" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
-CREATE POLICY "inserts" ON "faults" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "faults" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or (member_id = (select current_member_id()) and resolved_at is null and not ((select status from status_changes where equipment_id = faults.equipment_id order by at desc limit 1) is not distinct from 'retired'))));--> statement-breakpoint
 CREATE POLICY "updates" ON "faults" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "faults" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "maintenance_logs" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
-CREATE POLICY "inserts" ON "maintenance_logs" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "maintenance_logs" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or (member_id = (select current_member_id()) and received_at = now())));--> statement-breakpoint
 CREATE POLICY "updates" ON "maintenance_logs" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
-CREATE POLICY "deletes" ON "maintenance_logs" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "maintenance_logs" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or (member_id = (select current_member_id()) and received_at > now() - interval '15 minutes')));--> statement-breakpoint
+CREATE POLICY "reads" ON "warranty_claims" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "warranty_claims" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "warranty_claims" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "warranty_claims" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "equipment_finances" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "equipment_finances" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "equipment_finances" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "equipment_finances" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "maintenance_costs" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "maintenance_costs" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "maintenance_costs" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "maintenance_costs" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "status_changes" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "status_changes" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or (status = 'needs_repair' and member_id = (select current_member_id()) and exists (select from faults where faults.id = fault_id and faults.equipment_id = status_changes.equipment_id and resolved_at is null and member_id = (select current_member_id())))));--> statement-breakpoint
+CREATE POLICY "updates" ON "status_changes" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "deletes" ON "status_changes" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
 CREATE POLICY "reads" ON "event_assignments" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or member_id = (select current_member_id())));--> statement-breakpoint
 CREATE POLICY "inserts" ON "event_assignments" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "event_assignments" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint

@@ -1,0 +1,55 @@
+import { is, sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
+import { PgColumn } from 'drizzle-orm/pg-core';
+import { rowsOf, type Db } from './database';
+
+// A long reply is far quicker to build as one JSON value than row by row.
+
+type Fields = Record<string, PgColumn | SQL>;
+
+type Values<F extends Fields> = {
+  [Key in keyof F]: F[Key] extends PgColumn
+    ? InferColumnsDataTypes<{ value: F[Key] }>['value']
+    : F[Key] extends SQL<infer Value>
+      ? Value
+      : never;
+};
+
+/** Decimals and instants are spelled as their columns would read. */
+function spelled(field: PgColumn | SQL): SQL {
+  const type = is(field, PgColumn) ? field.getSQLType() : '';
+  if (type === 'numeric') return sql`trim_scale(${field})::text`;
+  return type.startsWith('timestamp')
+    ? sql`to_char(${field} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : sql`${field}`;
+}
+
+function select(fields: Fields, from: SQL): SQL {
+  const list = Object.entries(fields).map(
+    ([key, field]) => sql`${spelled(field)} as ${sql.identifier(key)}`,
+  );
+  return sql`select ${sql.join(list, sql`, `)} from ${from}`;
+}
+
+/** A subquery's rows as a list. `from` is all that follows that keyword. */
+export function jsonList<F extends Fields>(
+  fields: F,
+  from: SQL,
+): SQL<Values<F>[]> {
+  return sql`(select coalesce(json_agg(found), '[]') from (${select(fields, from)}) found)`;
+}
+
+/** A subquery's first row, or null. */
+export function jsonFirst<F extends Fields>(
+  fields: F,
+  from: SQL,
+): SQL<Values<F> | null> {
+  return sql`(select to_json(found) from (${select(fields, from)} limit 1) found)`;
+}
+
+export async function readJson<Value>(
+  tx: Db,
+  json: SQL<Value>,
+): Promise<Value> {
+  const rows = await rowsOf<{ json: Value }>(tx, sql`select ${json} as json`);
+  return rows[0]?.json as Value;
+}
