@@ -1,3 +1,4 @@
+CREATE TYPE "public"."checklist_kind" AS ENUM('open', 'close');--> statement-breakpoint
 CREATE TYPE "public"."document_type" AS ENUM('permit', 'license', 'insurance', 'contract', 'other');--> statement-breakpoint
 CREATE TYPE "public"."cover_kind" AS ENUM('full', 'parts', 'labour');--> statement-breakpoint
 CREATE TYPE "public"."care_period" AS ENUM('day', 'week', 'month');--> statement-breakpoint
@@ -57,6 +58,30 @@ CREATE TABLE "businesses" (
 );
 --> statement-breakpoint
 ALTER TABLE "businesses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "checklist_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"template_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"kind" "checklist_kind" NOT NULL,
+	"name" text NOT NULL,
+	"steps" json NOT NULL,
+	"ticks" json NOT NULL,
+	CONSTRAINT "checklist_runs_templateId_date_unique" UNIQUE("template_id","date")
+);
+--> statement-breakpoint
+ALTER TABLE "checklist_runs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "checklist_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"kind" "checklist_kind" NOT NULL,
+	"name" text NOT NULL,
+	"steps" json NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "checklist_templates_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "checklist_templates" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -68,6 +93,22 @@ CREATE TABLE "idempotency_keys" (
 );
 --> statement-breakpoint
 ALTER TABLE "idempotency_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "daily_logs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"date" date NOT NULL,
+	"weather" text NOT NULL,
+	"sales_notes" text NOT NULL,
+	"highlights" text NOT NULL,
+	"issues" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"author_name" text NOT NULL,
+	"editor_name" text NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "daily_logs_businessId_date_unique" UNIQUE("business_id","date")
+);
+--> statement-breakpoint
+ALTER TABLE "daily_logs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
@@ -232,6 +273,18 @@ CREATE TABLE "events" (
 );
 --> statement-breakpoint
 ALTER TABLE "events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"title" text NOT NULL,
+	"target_date" date,
+	"progress" integer DEFAULT 0 NOT NULL,
+	"done" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "goals_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "progress_is_a_percentage" CHECK (progress between 0 and 100)
+);
+--> statement-breakpoint
+ALTER TABLE "goals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "inventory_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
@@ -332,6 +385,17 @@ CREATE TABLE "members" (
 );
 --> statement-breakpoint
 ALTER TABLE "members" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"body" text NOT NULL,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"author_id" uuid NOT NULL,
+	"author_name" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "notes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
@@ -387,8 +451,13 @@ CREATE TABLE "vendors" (
 ALTER TABLE "vendors" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "business_pricing" ADD CONSTRAINT "business_pricing_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_runs" ADD CONSTRAINT "checklist_runs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_runs" ADD CONSTRAINT "template_id_fk" FOREIGN KEY ("business_id","template_id") REFERENCES "public"."checklist_templates"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_templates" ADD CONSTRAINT "checklist_templates_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_logs" ADD CONSTRAINT "daily_logs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_logs" ADD CONSTRAINT "author_id_fk" FOREIGN KEY ("business_id","author_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "warranty_covers" ADD CONSTRAINT "warranty_covers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "warranty_covers" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -419,6 +488,7 @@ ALTER TABLE "event_assignments" ADD CONSTRAINT "event_assignments_business_id_bu
 ALTER TABLE "event_assignments" ADD CONSTRAINT "event_id_fk" FOREIGN KEY ("business_id","event_id") REFERENCES "public"."events"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_assignments" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_items" ADD CONSTRAINT "inventory_items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_costs" ADD CONSTRAINT "item_costs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_costs" ADD CONSTRAINT "inventory_item_id_fk" FOREIGN KEY ("business_id","inventory_item_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -434,6 +504,8 @@ ALTER TABLE "stock_movements" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("busine
 ALTER TABLE "availability" ADD CONSTRAINT "availability_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availability" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "author_id_fk" FOREIGN KEY ("business_id","author_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "inventory_id_fk" FOREIGN KEY ("business_id","inventory_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -445,6 +517,7 @@ ALTER TABLE "pos_links" ADD CONSTRAINT "pos_links_business_id_businesses_id_fk" 
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vendors" ADD CONSTRAINT "vendors_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "checklist_runs_business_id_date_index" ON "checklist_runs" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "warranty_covers_business_id_equipment_id_index" ON "warranty_covers" USING btree ("business_id","equipment_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_main_cover" ON "warranty_covers" USING btree ("equipment_id") WHERE is_main;--> statement-breakpoint
 CREATE INDEX "care_schedules_business_id_equipment_id_index" ON "care_schedules" USING btree ("business_id","equipment_id");--> statement-breakpoint
@@ -459,6 +532,7 @@ CREATE INDEX "item_prices_inventory_item_id_date_index" ON "item_prices" USING b
 CREATE INDEX "item_prices_receipt_id_index" ON "item_prices" USING btree ("receipt_id") WHERE receipt_id is not null;--> statement-breakpoint
 CREATE INDEX "stock_movements_receipt_id_index" ON "stock_movements" USING btree ("receipt_id") WHERE receipt_id is not null;--> statement-breakpoint
 CREATE INDEX "availability_business_id_member_id_index" ON "availability" USING btree ("business_id","member_id");--> statement-breakpoint
+CREATE INDEX "notes_business_id_created_at_index" ON "notes" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_sort_order_index" ON "photos" USING btree ("owner_id","sort_order");--> statement-breakpoint
 CREATE POLICY "server_only" ON "sessions" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
 CREATE POLICY "server_only" ON "sign_in_challenges" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
@@ -471,10 +545,22 @@ CREATE POLICY "reads" ON "businesses" AS PERMISSIVE FOR SELECT TO "coffee_cart_m
 CREATE POLICY "inserts" ON "businesses" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (false);--> statement-breakpoint
 CREATE POLICY "updates" ON "businesses" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "businesses" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "reads" ON "checklist_runs" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "checklist_runs" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "checklist_runs" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "checklist_runs" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "checklist_templates" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "checklist_templates" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "checklist_templates" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "checklist_templates" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "idempotency_keys" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and (member_id = (select current_member_id())));--> statement-breakpoint
 CREATE POLICY "inserts" ON "idempotency_keys" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and (member_id = (select current_member_id())));--> statement-breakpoint
 CREATE POLICY "updates" ON "idempotency_keys" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and (member_id = (select current_member_id())));--> statement-breakpoint
 CREATE POLICY "deletes" ON "idempotency_keys" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "reads" ON "daily_logs" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "daily_logs" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "daily_logs" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "daily_logs" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "documents" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "inserts" ON "documents" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "documents" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
@@ -523,6 +609,10 @@ CREATE POLICY "reads" ON "events" AS PERMISSIVE FOR SELECT TO "coffee_cart_membe
 CREATE POLICY "inserts" ON "events" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "events" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "events" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "goals" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "goals" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "goals" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "goals" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "inventory_items" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
 CREATE POLICY "inserts" ON "inventory_items" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "inventory_items" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
@@ -551,6 +641,10 @@ CREATE POLICY "reads" ON "members" AS PERMISSIVE FOR SELECT TO "coffee_cart_memb
 CREATE POLICY "inserts" ON "members" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "members" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "members" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "reads" ON "notes" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "notes" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "notes" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "notes" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "photos" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'equipment' then exists (select from equipment record where record.id = owner_id and true) when 'inventory' then exists (select from inventory_items record where record.id = owner_id and true) when 'document' then exists (select from documents record where record.id = owner_id and true) when 'receipt' then exists (select from receipts record where record.id = owner_id and true) when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and true) when 'fault' then exists (select from faults record where record.id = owner_id and true) else false end));--> statement-breakpoint
 CREATE POLICY "inserts" ON "photos" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint
 CREATE POLICY "updates" ON "photos" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint

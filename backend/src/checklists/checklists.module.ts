@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { ChecklistsController } from './checklists.controller';
+import { ChecklistsService } from './checklists.service';
+import { TemplatesService } from './templates.service';
 
-@Module({})
+@Module({
+  controllers: [ChecklistsController],
+  providers: [ChecklistsService, TemplatesService],
+  exports: [ChecklistsService],
+})
 export class ChecklistsModule {}

@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { DailyLogsController } from './daily-logs.controller';
+import { DailyLogsService } from './daily-logs.service';
 
-@Module({})
+@Module({
+  controllers: [DailyLogsController],
+  providers: [DailyLogsService],
+  exports: [DailyLogsService],
+})
 export class DailyLogsModule {}

@@ -1,4 +1,9 @@
 import { Module } from '@nestjs/common';
+import { GoalsController } from './goals.controller';
+import { GoalsService } from './goals.service';
 
-@Module({})
+@Module({
+  controllers: [GoalsController],
+  providers: [GoalsService],
+})
 export class GoalsModule {}
