@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { queryClient } from './api/query-client';
+import { Gate } from './auth/Gate';
+import { restoreSession, useSession } from './auth/session';
+import { Boundary } from './components/Boundary';
+import { OverlayHost } from './components/overlays/OverlayHost';
+import { preparePage } from './device/page';
+import { colors } from './theme';
+
+export function App(): ReactElement {
+  const restored = useSession((session) => session.restored);
+  useEffect(() => {
+    preparePage();
+    restoreSession().catch(console.warn);
+  }, []);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style="light" />
+        <View style={styles.page}>
+          <Boundary>{restored && <Gate />}</Boundary>
+          <OverlayHost root />
+        </View>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+});

@@ -1,0 +1,46 @@
+import { lazy, type ReactElement } from 'react';
+import { signOut, useMe } from '../api/account';
+import { Button } from '../components/Button';
+import { Loading } from '../components/Loading';
+import { QueryStatus } from '../components/QueryView';
+import { SignInScreen } from '../screens/sign-in/SignInScreen';
+import { WelcomeFrame } from '../screens/sign-in/WelcomeFrame';
+import { useSession } from './session';
+import { useSignInLink } from './sign-in-link';
+
+const Workspace = lazy(() => import('../navigation/Workspace'));
+const CreateBusinessScreen = lazy(
+  () => import('../screens/sign-in/CreateBusinessScreen'),
+);
+
+function SignedIn({ token }: { token: string }): ReactElement {
+  const query = useMe(token);
+  const me = useSession((session) => session.me);
+  if (me?.member && me.business) {
+    return (
+      <Workspace
+        key={`${me.member.id} ${me.member.role}`}
+        member={me.member}
+        business={me.business}
+      />
+    );
+  }
+  if (me) return <CreateBusinessScreen />;
+  if (!query.error) return <Loading />;
+  return (
+    <WelcomeFrame
+      title="Almost there"
+      message="Your account could not be loaded."
+    >
+      <QueryStatus query={query} />
+      <Button label="Sign out" variant="text" onPress={signOut} />
+    </WelcomeFrame>
+  );
+}
+
+/** Chooses between signing in, creating the business and the app itself. */
+export function Gate(): ReactElement {
+  const token = useSession((session) => session.token);
+  if (useSignInLink()) return <Loading />;
+  return token ? <SignedIn key={token} token={token} /> : <SignInScreen />;
+}

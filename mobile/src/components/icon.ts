@@ -1,0 +1,8 @@
+import type { ComponentType } from 'react';
+
+/** Any icon from `lucide-react-native/icons/<name>`. */
+export type Icon = ComponentType<{
+  size?: number;
+  color?: string;
+  strokeWidth?: number;
+}>;

@@ -1,0 +1,18 @@
+import { reloadAppAsync } from 'expo';
+
+/** The server that served the app. A phone has none, so its address is a setting. */
+export const pageOrigin: string | null = null;
+
+export function restartApp(): void {
+  void reloadAppAsync();
+}
+
+export function setPageTitle(_title: string): void {}
+
+/** Asks before a browser tab closes; returns how to stop asking. */
+export function guardPage(): () => void {
+  return () => {};
+}
+
+/** On a phone the build itself holds the font and the offline copy. */
+export function preparePage(): void {}

@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useMember } from '../auth/account';
+import { Boundary } from '../components/Boundary';
+import { screensFor } from './registry';
+import { isTab, TAB_NAMES, TABS } from './routes';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+// Each screen draws its own header, which then looks the same everywhere.
+const SHARED = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }: { children: ReactElement }) => (
+    <Boundary>{children}</Boundary>
+  ),
+};
+
+function BottomSlots(): ReactElement {
+  const screens = screensFor(useMember().role);
+  return (
+    <Tabs.Navigator
+      {...SHARED}
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TAB_NAMES.flatMap((tab) =>
+        screens.filter(({ name }) => name === tab),
+      ).map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const screens = screensFor(useMember().role).filter(
+    ({ name }) => !isTab(name),
+  );
+  return (
+    <Stack.Navigator {...SHARED}>
+      <Stack.Screen name={TABS} component={BottomSlots} />
+      {screens.map(({ name, component }) => (
+        // Another record is another screen, so no form carries its state over.
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          getId={({ params }) => (params as { id?: string } | undefined)?.id}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMember } from '../../auth/account';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { useIsWide } from '../../components/layout';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { tilesFor } from '../../navigation/registry';
+import type { Destination, RouteName } from '../../navigation/routes';
+import { useNav } from '../../navigation/use-nav';
+import { space, type Tone } from '../../theme';
+
+export type TileCounts = Partial<
+  Record<RouteName, { count: number; tone: Tone }>
+>;
+
+export function Shortcuts({ counts }: { counts: TileCounts }): ReactElement {
+  const { open } = useNav();
+  const { role } = useMember();
+  const columns = useIsWide() ? 5 : 3;
+  return (
+    <Section title="Shortcuts">
+      <View style={styles.grid}>
+        {tilesFor(role).map(({ title, icon, tone, route }) => {
+          const badge = counts[route];
+          return (
+            <View
+              key={route}
+              style={[styles.cell, { width: `${100 / columns}%` }]}
+            >
+              <Card
+                aria-label={
+                  badge?.count ? `${title}, ${badge.count} to look at` : title
+                }
+                onPress={() => open(...([route] as Destination))}
+                style={styles.tile}
+              >
+                <View>
+                  <IconTile icon={icon} tone={tone} size={50} />
+                  {badge && <Badge {...badge} style={styles.badge} />}
+                </View>
+                <Text variant="label" align="center">
+                  {title}
+                </Text>
+              </Card>
+            </View>
+          );
+        })}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { padding: space.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+  },
+  badge: { position: 'absolute', top: -space.sm, right: -space.sm },
+});

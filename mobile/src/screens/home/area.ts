@@ -1,0 +1,16 @@
+import type { Area } from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    Home: undefined;
+    Today: undefined;
+  }
+}
+
+export const homeArea: Area = {
+  audience: 'staff',
+  screens: {
+    Home: { path: '', load: () => import('./HomeScreen') },
+    NotFound: { path: '*', load: () => import('./NotFoundScreen') },
+  },
+};

@@ -1,0 +1,3 @@
+export function useTodayCount(): number {
+  return 0;
+}

@@ -1,0 +1,19 @@
+import Pin from 'lucide-react-native/icons/pin';
+import type { Area } from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    Notes: undefined;
+  }
+}
+
+export const notesArea: Area = {
+  audience: 'owners',
+  tile: {
+    title: 'Notes and goals',
+    icon: Pin,
+    tone: 'warning',
+    route: 'Notes',
+  },
+  screens: {},
+};

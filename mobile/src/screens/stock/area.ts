@@ -1,0 +1,16 @@
+import Package from 'lucide-react-native/icons/package';
+import type { Area } from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    Stock: { show?: 'low' } | undefined;
+    StockItem: { id: string };
+    StockItemForm: { id?: string } | undefined;
+  }
+}
+
+export const stockArea: Area = {
+  audience: 'staff',
+  tile: { title: 'Stock', icon: Package, tone: 'blue', route: 'Stock' },
+  screens: {},
+};

@@ -1,0 +1,14 @@
+import Truck from 'lucide-react-native/icons/truck';
+import type { Area } from '../../navigation/area';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    Vendors: undefined;
+  }
+}
+
+export const vendorsArea: Area = {
+  audience: 'owners',
+  tile: { title: 'Vendors', icon: Truck, tone: 'teal', route: 'Vendors' },
+  screens: {},
+};
