@@ -13,3 +13,10 @@ export function labelAddress(publicUrl: string, equipmentId: string): string {
 export function readLabel(scanned: string): string | null {
   return LABEL.exec(scanned.trim())?.[1]?.toLowerCase() ?? null;
 }
+
+/** True for an address that works only on the server's own machine. */
+export function isLoopback(publicUrl: string): boolean {
+  return /^https?:\/\/(localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])([:/]|$)/i.test(
+    publicUrl,
+  );
+}

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { DAY_MS } from '@coffee-cart/core/dates';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
@@ -7,6 +7,9 @@ import {
   type CropArea,
   type PickedImage,
 } from './image-types';
+import { newId } from './new-id';
+
+const ABANDONED_AFTER_DAYS = 90;
 
 // Not the cache, which the system may empty before there is a signal.
 const folder = (): Directory => new Directory(Paths.document, 'picked-images');
@@ -28,7 +31,7 @@ export async function compressImage(
   });
   for (const bitmap of [original, resized, context]) bitmap.release();
 
-  const id = randomUUID();
+  const id = newId();
   folder().create({ idempotent: true });
   await new File(saved.uri).move(fileOf(id));
   return { id, uri: fileOf(id).uri, width: saved.width, height: saved.height };
@@ -45,6 +48,12 @@ export function discardImage({ id }: PickedImage): void {
   if (file.exists) file.delete();
 }
 
-export function discardAllImages(): void {
-  if (folder().exists) folder().delete();
+/** Clears out photos that were picked in a form that was never saved. */
+export function discardAbandonedImages(): void {
+  if (!folder().exists) return;
+  const oldest = Date.now() - ABANDONED_AFTER_DAYS * DAY_MS;
+  for (const file of folder().list()) {
+    if (file instanceof File && (file.creationTime ?? oldest) < oldest)
+      file.delete();
+  }
 }

@@ -1,10 +1,10 @@
-import { randomUUID } from 'expo-crypto';
 import {
   JPEG_QUALITY,
   uploadSize,
   type CropArea,
   type PickedImage,
 } from './image-types';
+import { newId } from './new-id';
 
 export async function compressImage(
   uri: string,
@@ -31,7 +31,7 @@ export async function compressImage(
   // prettier-ignore
   context.drawImage(image, originX, originY, width, height, 0, 0, size.width, size.height);
   return {
-    id: randomUUID(),
+    id: newId(),
     uri: canvas.toDataURL('image/jpeg', JPEG_QUALITY),
     ...size,
   };
@@ -47,4 +47,4 @@ export function imageFormPart({ id, uri }: PickedImage): Blob {
 
 // On the web an image lives in its own address, so there is no file to delete.
 export function discardImage(_image: PickedImage): void {}
-export function discardAllImages(): void {}
+export function discardAbandonedImages(): void {}

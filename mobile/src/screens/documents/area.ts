@@ -4,6 +4,7 @@ import type { Area } from '../../navigation/area';
 declare module '../../navigation/routes' {
   interface Routes {
     Documents: undefined;
+    DocumentForm: { id?: string } | undefined;
   }
 }
 
@@ -15,5 +16,11 @@ export const documentsArea: Area = {
     tone: 'blue',
     route: 'Documents',
   },
-  screens: {},
+  screens: {
+    Documents: { path: 'documents', load: () => import('./DocumentsScreen') },
+    DocumentForm: {
+      path: 'documents/edit/:id?',
+      load: () => import('./DocumentFormScreen'),
+    },
+  },
 };

@@ -2,11 +2,17 @@ import type { Area } from '../../navigation/area';
 
 declare module '../../navigation/routes' {
   interface Routes {
+    PrintPreview: undefined;
     EquipmentLabels: { equipmentId?: string } | undefined;
   }
 }
 
 export const printArea: Area = {
   audience: 'staff',
-  screens: {},
+  screens: {
+    PrintPreview: {
+      path: 'preview',
+      load: () => import('./PrintPreviewScreen'),
+    },
+  },
 };

@@ -15,5 +15,7 @@ export const reportsArea: Area = {
     tone: 'purple',
     route: 'Reports',
   },
-  screens: {},
+  screens: {
+    Reports: { path: 'reports', load: () => import('./ReportsScreen') },
+  },
 };

@@ -1,0 +1,2 @@
+export { inlinePhotos } from './inline-photos';
+export { usePrintPreview, type PrintJob } from './print-job';

@@ -1,0 +1,39 @@
+import type { PhotoSize } from '@coffee-cart/core/contracts/photos';
+import type { InlinePhotos } from '@coffee-cart/core/reports';
+import { ApiError } from '../api/errors';
+import { fetchInlinePhoto } from '../api/photos';
+import type { Building } from './print-job';
+
+const DOWNLOADS_AT_ONCE = 4;
+
+/**
+ * A photo deleted meanwhile is left out. Any other failure stops the page,
+ * so that nobody sends one with photos missing.
+ */
+export async function inlinePhotos(
+  storageKeys: readonly string[],
+  size: PhotoSize,
+  { signal, onPhoto }: Building,
+): Promise<InlinePhotos> {
+  const photos = new Map<string, string>();
+  const waiting = [...storageKeys];
+  let done = 0;
+
+  async function download(): Promise<void> {
+    for (let key; (key = waiting.shift());) {
+      try {
+        photos.set(key, await fetchInlinePhoto(key, size, signal));
+      } catch (error) {
+        if (!(error instanceof ApiError && error.status === 404)) {
+          waiting.length = 0;
+          throw error;
+        }
+      }
+      onPhoto(++done, storageKeys.length);
+    }
+  }
+
+  onPhoto(done, storageKeys.length);
+  await Promise.all(Array.from({ length: DOWNLOADS_AT_ONCE }, download));
+  return photos;
+}

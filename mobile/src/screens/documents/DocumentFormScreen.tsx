@@ -1,0 +1,142 @@
+import type {
+  BusinessDocument,
+  CreateDocument,
+} from '@coffee-cart/core/contracts/documents';
+import { expiryProblem } from '@coffee-cart/core/documents';
+import { countOf } from '@coffee-cart/core/text';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import {
+  createDocument,
+  deleteDocument,
+  updateDocument,
+  useDocument,
+} from '../../api/documents';
+import { useWrite } from '../../api/use-write';
+import { useBusiness } from '../../auth/account';
+import { Button } from '../../components/Button';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { DateField } from '../../components/form/DateField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { useSaveForm } from '../../components/form/use-save-form';
+import { confirm } from '../../components/overlays/dialog';
+import { QueryScreen } from '../../components/QueryScreen';
+import type { RouteProps } from '../../navigation/routes';
+import { useNav } from '../../navigation/use-nav';
+import {
+  attachPhotos,
+  PhotoPicker,
+  PhotoStrip,
+  type PickedImage,
+} from '../../photos';
+import { TYPE_OPTIONS } from './document-looks';
+
+type Values = Required<CreateDocument> & { images: PickedImage[] };
+
+function DocumentForm({
+  document,
+}: {
+  document?: BusinessDocument;
+}): ReactElement {
+  const { back } = useNav();
+  const { expiryWarnDays } = useBusiness();
+  const form = useSaveForm<Values, BusinessDocument>({
+    defaultValues: {
+      type: document?.type ?? 'permit',
+      title: document?.title ?? '',
+      issuer: document?.issuer ?? null,
+      issueDate: document?.issueDate ?? null,
+      expiryDate: document?.expiryDate ?? null,
+      images: [],
+    },
+    save: ({ images, ...values }, changes) =>
+      document ? updateDocument(document.id, changes) : createDocument(values),
+    onSaved: ({ id }, { images }) => {
+      attachPhotos({ ownerType: 'document', ownerId: id }, images);
+      back();
+    },
+  });
+  const remove = useWrite(deleteDocument, {
+    onSuccess: () => {
+      form.allowLeaving();
+      back();
+    },
+  });
+
+  async function askToDelete({ id, title }: BusinessDocument): Promise<void> {
+    const sure = await confirm({
+      title: `Delete “${title}”?`,
+      message: 'Its images are deleted with it.',
+      tone: 'danger',
+      confirmLabel: 'Delete',
+    });
+    if (sure) remove.mutate(id);
+  }
+
+  const { control } = form;
+  return (
+    <FormScreen form={form} title={document?.title ?? 'New document'}>
+      <ChoiceField
+        control={control}
+        name="type"
+        label="Type"
+        options={TYPE_OPTIONS}
+      />
+      <TextField control={control} name="title" label="Title" required />
+      <TextField control={control} name="issuer" label="Issuer" nullable />
+      <DateField control={control} name="issueDate" label="Issue date" />
+      <DateField
+        control={control}
+        name="expiryDate"
+        label="Expiry date"
+        hint={`Home warns you ${countOf(expiryWarnDays, 'day')} before. Leave it empty if it never expires.`}
+        validate={(_, values) => expiryProblem(values)}
+      />
+      {document ? (
+        <>
+          <PhotoStrip
+            label="Images"
+            owner={{ ownerType: 'document', ownerId: document.id }}
+          />
+          <Button
+            label="Delete document"
+            icon={Trash}
+            variant="dangerText"
+            needsConnection
+            busy={remove.isPending}
+            onPress={() => askToDelete(document)}
+          />
+        </>
+      ) : (
+        <Controller
+          control={control}
+          name="images"
+          render={({ field }) => (
+            <PhotoPicker
+              label="Images"
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+function SavedDocument({ id }: { id: string }): ReactElement {
+  return (
+    <QueryScreen title="Document" query={useDocument(id)}>
+      {(document) => <DocumentForm key={id} document={document} />}
+    </QueryScreen>
+  );
+}
+
+export default function DocumentFormScreen({
+  route,
+}: RouteProps<'DocumentForm'>): ReactElement {
+  const id = route.params?.id;
+  return id ? <SavedDocument id={id} /> : <DocumentForm />;
+}
