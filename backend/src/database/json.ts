@@ -23,11 +23,16 @@ function spelled(field: PgColumn | SQL): SQL {
     : sql`${field}`;
 }
 
-function select(fields: Fields, from: SQL): SQL {
+function select(fields: Fields): SQL {
   const list = Object.entries(fields).map(
     ([key, field]) => sql`${spelled(field)} as ${sql.identifier(key)}`,
   );
-  return sql`select ${sql.join(list, sql`, `)} from ${from}`;
+  return sql`select ${sql.join(list, sql`, `)}`;
+}
+
+/** Some of the current row's fields, as one object. */
+export function jsonOf<F extends Fields>(fields: F): SQL<Values<F>> {
+  return sql`(select to_json(found) from (${select(fields)}) found)`;
 }
 
 /** A subquery's rows as a list. `from` is all that follows that keyword. */
@@ -35,7 +40,7 @@ export function jsonList<F extends Fields>(
   fields: F,
   from: SQL,
 ): SQL<Values<F>[]> {
-  return sql`(select coalesce(json_agg(found), '[]') from (${select(fields, from)}) found)`;
+  return sql`(select coalesce(json_agg(found), '[]') from (${select(fields)} from ${from}) found)`;
 }
 
 /** A subquery's first row, or null. */
@@ -43,7 +48,7 @@ export function jsonFirst<F extends Fields>(
   fields: F,
   from: SQL,
 ): SQL<Values<F> | null> {
-  return sql`(select to_json(found) from (${select(fields, from)} limit 1) found)`;
+  return sql`(select to_json(found) from (${select(fields)} from ${from} limit 1) found)`;
 }
 
 export async function readJson<Value>(

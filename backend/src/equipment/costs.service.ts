@@ -12,7 +12,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Scope } from '../common/scope';
 import { jsonList, readJson } from '../database/json';
 import { equipment, faults, maintenanceLogs as logs } from './equipment.schema';
-import { readAllMachines } from './machine-rows';
+import { readEquipment } from './machine-rows';
 import { claims, logCosts } from './money.schema';
 
 const COSTLIEST_SHOWN = 5;
@@ -52,7 +52,7 @@ export class CostsService {
 
   async totals(scope: Scope): Promise<FleetTotals> {
     const { tx, today } = scope;
-    const fleet = (await readAllMachines(scope)).map((each) => each.equipment);
+    const fleet = await readEquipment(scope);
     const prices = fleet.flatMap(({ purchasePrice }) => purchasePrice ?? []);
     const spending = {
       purchase: prices.length > 0 ? toDecimal(sum(prices)) : null,

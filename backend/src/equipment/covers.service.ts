@@ -28,8 +28,10 @@ export class CoversService {
     input: SaveCover,
     coverId?: string,
   ): Promise<Cover> {
-    const { equipment, covers: existing } = await this.hold(scope, equipmentId);
-    const before = coverId ? await named(existing, coverId, 'cover') : null;
+    const machine = await this.hold(scope, equipmentId);
+    const before = coverId
+      ? await named(machine.covers, coverId, 'cover')
+      : null;
     const end = endIn(input, 'endDate') ?? before;
     if (!end) {
       throw new InvalidError({
@@ -39,7 +41,7 @@ export class CoversService {
     const { kind, provider, terms, startDate = before?.startDate } = input;
     const { endDate, lengthMonths } = end;
     const term = { startDate: startDate ?? null, endDate, lengthMonths };
-    checkTerm(term, equipment.purchaseDate, endDate ? 'endDate' : 'startDate');
+    checkTerm(term, machine.purchaseDate, endDate ? 'endDate' : 'startDate');
 
     const values = { equipmentId, kind, provider, terms, ...term };
     const saved = await one(
@@ -50,7 +52,7 @@ export class CoversService {
         .returning(coverFields),
       'cover',
     );
-    return withLastDay(saved, equipment);
+    return withLastDay(saved, machine);
   }
 
   async remove(scope: Scope, equipmentId: string, id: string): Promise<void> {

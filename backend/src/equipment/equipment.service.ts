@@ -12,12 +12,13 @@ import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import type { Scope } from '../common/scope';
 import { alphabetically } from '../database/paging';
+import { one } from '../database/records';
 import { VendorsService } from '../vendors/vendors.service';
 import { CostsService } from './costs.service';
 import type { EquipmentQuery } from './dto/equipment.dto';
 import { equipment, faults, maintenanceLogs } from './equipment.schema';
 import { FaultsService } from './faults.service';
-import { readAllMachines, readMachine, readMachines } from './machine-rows';
+import { only, readEquipment, readMachine } from './machine-rows';
 import { saveMachines, type MachineChanges } from './save-machines';
 import { StatusService } from './status.service';
 
@@ -37,18 +38,18 @@ export class EquipmentService {
 
   async list(scope: Scope, query: EquipmentQuery): Promise<Page<Equipment>> {
     const page = alphabetically(equipment.name, equipment.id, query);
-    const machines = await readMachines(
+    const rows = await readEquipment(
       scope,
       sql`where ${page.after ?? sql`true`}
         order by ${sql.join(page.order, sql`, `)} limit ${page.limit}`,
       query.asOf,
     );
-    const rows = machines.map((machine) => machine.equipment);
+
     return page.of(rows, ({ name }) => name);
   }
 
-  async all(scope: Scope): Promise<Equipment[]> {
-    return (await readAllMachines(scope)).map((machine) => machine.equipment);
+  all(scope: Scope): Promise<Equipment[]> {
+    return readEquipment(scope);
   }
 
   async get(
@@ -56,16 +57,16 @@ export class EquipmentService {
     id: string,
     asOf?: CalendarDate,
   ): Promise<EquipmentDetail> {
-    const machine = await readMachine(scope, id, asOf);
-    const { equipment: record, covers, schedules } = machine;
+    const record = await one(readEquipment(scope, only(id), asOf), 'machine');
+    const machine = await readMachine(scope, id);
     const statusChanges = await this.status.history(scope, id);
     const vendor = record.vendorId
       ? await this.vendors.get(scope, record.vendorId)
       : null;
     return {
       ...record,
-      covers,
-      schedules,
+      covers: machine.covers,
+      schedules: machine.schedules,
       faults: await this.faults.of(scope, machine),
       statusChanges,
       downtime: downtimeOf(statusChanges, scope.now),

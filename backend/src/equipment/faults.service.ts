@@ -49,7 +49,7 @@ export class FaultsService {
       tx,
       jsonList(
         faultFields,
-        sql`${faults} where ${eq(faults.equipmentId, machine.equipment.id)}
+        sql`${faults} where ${eq(faults.equipmentId, machine.id)}
           order by ${faults.date} desc, ${faults.reportedAt} desc`,
       ),
     );

@@ -1,6 +1,6 @@
 import type {
   Equipment,
-  EquipmentRecord,
+  StatusChange,
 } from '@coffee-cart/core/contracts/equipment';
 import type { CareSchedule } from '@coffee-cart/core/contracts/maintenance';
 import type { Cover, CoverTerm } from '@coffee-cart/core/contracts/warranty';
@@ -13,7 +13,7 @@ import {
 } from '@coffee-cart/core/equipment';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Scope } from '../common/scope';
-import { jsonFirst, jsonList, readJson } from '../database/json';
+import { jsonFirst, jsonList, jsonOf, readJson } from '../database/json';
 import { one } from '../database/records';
 import { coverKeyOf } from '../photos/photos.schema';
 import { covers } from './covers.schema';
@@ -59,29 +59,41 @@ export const latestChange = jsonFirst(
   sql`${statusChanges} where ${statusChanges.equipmentId} = ${equipment.id} order by ${at} desc`,
 );
 
-const machineFields = {
-  ...recordFields,
-  photoKey: coverKeyOf(equipment.id),
+export const itsCovers = sql`${covers} where ${covers.equipmentId} = ${equipment.id}`;
+const itsSchedules = sql`${careSchedules} where ${careSchedules.equipmentId} = ${equipment.id}`;
+
+const { startDate, endDate, lengthMonths, isMain } = covers;
+const { title, every, period, mode, firstDue, latest } = scheduleFields;
+
+// Of covers and schedules, only what a machine's state is worked out from.
+const equipmentFields = {
+  record: jsonOf({ ...recordFields, photoKey: coverKeyOf(equipment.id) }),
+  money: jsonOf(financeColumns),
   change: latestChange,
-  // The row policy makes this null for an employee.
-  money: jsonFirst(
-    financeColumns,
-    sql`${finances} where ${finances.id} = ${equipment.id}`,
-  ),
-  covers: jsonList(
-    coverFields,
-    sql`${covers} where ${covers.equipmentId} = ${equipment.id}`,
-  ),
-  schedules: jsonList(
-    scheduleFields,
-    sql`${careSchedules} where ${careSchedules.equipmentId} = ${equipment.id}`,
+  terms: jsonList({ startDate, endDate, lengthMonths, isMain }, itsCovers),
+  care: jsonList(
+    { title, every, period, mode, firstDue, latest },
+    itsSchedules,
   ),
 };
 
-/** A machine with all that its state is worked out from. */
-export interface Machine {
-  equipment: Equipment;
-  statusReason: string;
+const machineFields = {
+  id: equipment.id,
+  name: equipment.name,
+  purchaseDate: equipment.purchaseDate,
+  change: latestChange,
+  covers: jsonList(coverFields, itsCovers),
+  schedules: jsonList(scheduleFields, itsSchedules),
+};
+
+const byName = sql`order by lower(${equipment.name}), ${equipment.id}`;
+
+/** A machine's covers and care in full. */
+export interface Machine extends Pick<
+  Equipment,
+  'id' | 'name' | 'purchaseDate'
+> {
+  change: Pick<StatusChange, 'status' | 'at' | 'reason'> | null;
   covers: Cover[];
   /** Soonest first. */
   schedules: CareSchedule[];
@@ -89,9 +101,9 @@ export interface Machine {
 
 export function withLastDay<T extends CoverTerm>(
   cover: T,
-  { purchaseDate }: Pick<EquipmentRecord, 'purchaseDate'>,
+  { purchaseDate }: Pick<Equipment, 'purchaseDate'>,
 ): T & Pick<Cover, 'lastDay'> {
-  return { ...cover, lastDay: lastDayOf(cover, purchaseDate) };
+  return Object.assign(cover, { lastDay: lastDayOf(cover, purchaseDate) });
 }
 
 export function earliestFirst<T>(
@@ -103,62 +115,70 @@ export function earliestFirst<T>(
 }
 
 /** One query however many machines there are. `clauses` follow its `from`. */
-export async function readMachines(
-  { tx, business, today }: Scope,
-  clauses: SQL,
+export async function readEquipment(
+  { tx, business, today, isOwner }: Scope,
+  clauses = byName,
   asOf = today,
+): Promise<Equipment[]> {
+  const from = sql`${equipment} left join ${finances} on ${finances.id} = ${equipment.id}`;
+  const rows = await readJson(
+    tx,
+    jsonList(equipmentFields, sql`${from} ${clauses}`),
+  );
+  // Assigning to the parsed rows is several times faster than spreading them.
+  return rows.map(({ record, money, change, terms, care }) => {
+    const status = change?.status ?? 'active';
+    const spans = terms.map((term) => withLastDay(term, record));
+    const tasks = care.map((each) => ({
+      title: each.title,
+      nextDue: nextDue(each, each.latest),
+    }));
+    const [first = null] = earliestFirst(tasks, (task) => task.nextDue);
+    const machine = Object.assign(
+      record,
+      {
+        status,
+        statusSince: change?.at ?? null,
+        warrantyEnd: spans.find((span) => span.isMain)?.lastDay ?? null,
+        nextCare: status === 'retired' ? null : first,
+      },
+      warrantyOn(spans, asOf, business.expiryWarnDays),
+    );
+    if (!isOwner) return machine;
+    const priced = Object.assign(machine, money);
+    return Object.assign(priced, valueOn(priced, asOf));
+  });
+}
+
+export async function readMachines(
+  { tx }: Scope,
+  clauses = byName,
 ): Promise<Machine[]> {
   const rows = await readJson(
     tx,
     jsonList(machineFields, sql`${equipment} ${clauses}`),
   );
-  return rows.map(({ change, money, covers, schedules, ...record }) => {
-    const isRetired = change?.status === 'retired';
-    const dated = covers.map((cover) => withLastDay(cover, record));
-    const care = earliestFirst(
-      schedules.map(({ latest, ...schedule }) => ({
-        ...schedule,
+  return rows.map((row) => {
+    const isRetired = row.change?.status === 'retired';
+    const dated = row.covers.map((cover) => withLastDay(cover, row));
+    const care = row.schedules.map(({ latest, ...schedule }) =>
+      Object.assign(schedule, {
         lastDone: latest?.date ?? null,
         nextDue: isRetired ? null : nextDue(schedule, latest),
-      })),
-      (schedule) => schedule.nextDue,
+      }),
     );
-    const [next] = care;
-    const { purchaseDate } = record;
     return {
-      equipment: {
-        ...record,
-        status: change?.status ?? 'active',
-        statusSince: change?.at ?? null,
-        warrantyEnd: dated.find(({ isMain }) => isMain)?.lastDay ?? null,
-        ...warrantyOn(dated, asOf, business.expiryWarnDays),
-        nextCare: next?.nextDue
-          ? { title: next.title, nextDue: next.nextDue }
-          : null,
-        ...money,
-        ...(money && valueOn({ ...money, purchaseDate }, asOf)),
-      },
-      statusReason: change?.reason ?? '',
+      ...row,
       covers: earliestFirst(dated, (cover) => cover.lastDay),
-      schedules: care,
+      schedules: earliestFirst(care, (schedule) => schedule.nextDue),
     };
   });
 }
 
-export function readMachine(
-  scope: Scope,
-  id: string,
-  asOf?: CalendarDate,
-): Promise<Machine> {
-  return one(
-    readMachines(scope, sql`where ${eq(equipment.id, id)}`, asOf),
-    'machine',
-  );
-}
+export const only = (id: string): SQL => sql`where ${eq(equipment.id, id)}`;
 
-export function readAllMachines(scope: Scope): Promise<Machine[]> {
-  const order = sql`order by lower(${equipment.name}), ${equipment.id}`;
-  return readMachines(scope, order);
+export function readMachine(scope: Scope, id: string): Promise<Machine> {
+  return one(readMachines(scope, only(id)), 'machine');
 }
 
 /** A record that a route names, or a 404. */

@@ -6,29 +6,29 @@ import { expiryState } from '@coffee-cart/core/dates';
 import { coversThatLapse, isDown } from '@coffee-cart/core/equipment';
 import { Injectable } from '@nestjs/common';
 import type { Scope } from '../common/scope';
-import { earliestFirst, readAllMachines, type Machine } from './machine-rows';
+import { earliestFirst, readMachines, type Machine } from './machine-rows';
 
 async function inService(scope: Scope): Promise<Machine[]> {
-  const machines = await readAllMachines(scope);
-  return machines.filter(({ equipment }) => equipment.status !== 'retired');
+  const machines = await readMachines(scope);
+  return machines.filter(({ change }) => change?.status !== 'retired');
 }
 
 function ahead(machines: Machine[], { today }: Scope): EquipmentUpcoming {
-  const tasks = machines.flatMap(({ equipment, schedules }) =>
-    schedules.map(({ id, title, instructions, nextDue }) => ({
+  const tasks = machines.flatMap((machine) =>
+    machine.schedules.map(({ id, title, instructions, nextDue }) => ({
       scheduleId: id,
-      equipmentId: equipment.id,
-      equipmentName: equipment.name,
+      equipmentId: machine.id,
+      equipmentName: machine.name,
       title,
       instructions,
       nextDue: nextDue ?? today,
     })),
   );
-  const endings = machines.flatMap(({ equipment, covers }) =>
-    coversThatLapse(covers, today).map(({ id, kind, lastDay }) => ({
+  const endings = machines.flatMap((machine) =>
+    coversThatLapse(machine.covers, today).map(({ id, kind, lastDay }) => ({
       coverId: id,
-      equipmentId: equipment.id,
-      equipmentName: equipment.name,
+      equipmentId: machine.id,
+      equipmentName: machine.name,
       kind,
       lastDay,
     })),
@@ -46,22 +46,22 @@ export class EquipmentSummaryService {
   }
 
   async summary(scope: Scope): Promise<EquipmentSummary> {
-    const { today, now, business } = scope;
+    const { today, business } = scope;
     const machines = await inService(scope);
     const { tasks, coverEndings } = ahead(machines, scope);
     return {
       count: machines.length,
-      down: machines
-        .filter(({ equipment }) => isDown(equipment.status))
-        .map(
-          ({ equipment: { id, name, status, statusSince }, statusReason }) => ({
-            id,
-            name,
-            status,
-            since: statusSince ?? now,
-            reason: statusReason,
-          }),
-        ),
+      down: machines.flatMap(({ id, name, change }) =>
+        change && isDown(change.status)
+          ? {
+              id,
+              name,
+              status: change.status,
+              since: change.at,
+              reason: change.reason,
+            }
+          : [],
+      ),
       careDue: tasks.filter(({ nextDue }) => nextDue <= today),
       coversEnding: coverEndings.filter(
         ({ lastDay }) =>

@@ -64,7 +64,7 @@ export function coverageOn(
  * another cover ends carries it on; one that starts after a gap does not.
  */
 export function warrantyOn(
-  covers: readonly Span[],
+  covers: readonly Pick<Span, 'startDate' | 'lastDay'>[],
   day: CalendarDate,
   warnDays: number,
 ): Warranty {
