@@ -15,13 +15,17 @@ async function inService(scope: Scope): Promise<Machine[]> {
 
 function ahead(machines: Machine[], { today }: Scope): EquipmentUpcoming {
   const tasks = machines.flatMap((machine) =>
-    machine.schedules.map(({ id, title, instructions, nextDue }) => ({
-      scheduleId: id,
+    machine.schedules.map((schedule) => ({
+      scheduleId: schedule.id,
       equipmentId: machine.id,
       equipmentName: machine.name,
-      title,
-      instructions,
-      nextDue: nextDue ?? today,
+      title: schedule.title,
+      instructions: schedule.instructions,
+      every: schedule.every,
+      period: schedule.period,
+      mode: schedule.mode,
+      firstDue: schedule.firstDue,
+      nextDue: schedule.nextDue ?? today,
     })),
   );
   const endings = machines.flatMap((machine) =>

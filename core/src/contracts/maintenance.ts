@@ -82,7 +82,7 @@ export interface CreateSchedule extends Partial<Recurrence> {
 export type UpdateSchedule = Partial<CreateSchedule>;
 
 /** The next turn of a schedule. */
-export interface CareTask {
+export interface CareTask extends Recurrence {
   scheduleId: string;
   equipmentId: string;
   equipmentName: string;
