@@ -41,7 +41,7 @@ export async function createApp(
     {
       bodyParser: false,
       abortOnError: false,
-      logger: ['error'],
+      logger: false,
     },
   );
   app.set('trust proxy', settings.trustedProxies);

@@ -17,5 +17,6 @@ export function IdParam(name = 'id'): ParameterDecorator {
   return Param(
     name,
     new ParseUUIDPipe({ exceptionFactory: () => new NotFoundError('record') }),
+    { transform: (id: string) => id.toLowerCase() },
   );
 }
