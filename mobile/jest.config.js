@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -8,6 +10,10 @@ const project = (platform) => ({
     '<rootDir>/../core/test/seed-properties.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // The preset lists the packages that need compiling; this adds ours.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(country-to-currency|'),
+  ),
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',

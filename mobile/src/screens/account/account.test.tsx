@@ -1,15 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   BUSINESS,
   noAnswer,
   refusal,
   renderApp,
 } from '../../../test/render-app';
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+import { press, type } from '../../../test/user';
 
 describe('the business profile', () => {
   test('sends only what changed, and closes without a question', async () => {
