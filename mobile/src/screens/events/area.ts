@@ -5,6 +5,7 @@ declare module '../../navigation/routes' {
   interface Routes {
     Events: undefined;
     Event: { id: string };
+    EventForm: { id?: string } | undefined;
   }
 }
 
@@ -16,5 +17,13 @@ export const eventsArea: Area = {
     tone: 'orange',
     route: 'Events',
   },
-  screens: {},
+  screens: {
+    Events: { path: 'events', load: () => import('./EventsScreen') },
+    Event: { path: 'events/:id', load: () => import('./EventScreen') },
+    EventForm: {
+      path: 'events/edit/:id?',
+      audience: 'owners',
+      load: () => import('./EventFormScreen'),
+    },
+  },
 };

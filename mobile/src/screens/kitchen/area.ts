@@ -11,5 +11,12 @@ declare module '../../navigation/routes' {
 export const kitchenArea: Area = {
   audience: 'staff',
   tile: { title: 'Kitchen', icon: Monitor, tone: 'success', route: 'Kitchen' },
-  screens: {},
+  screens: {
+    Kitchen: { path: 'kitchen', load: () => import('./KitchenScreen') },
+    PosSettings: {
+      path: 'settings/point-of-sale',
+      audience: 'owners',
+      load: () => import('./PosSettingsScreen'),
+    },
+  },
 };

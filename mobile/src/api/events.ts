@@ -1,0 +1,58 @@
+import type {
+  StaffAvailability,
+  StaffAvailabilityQuery,
+} from '@coffee-cart/core/contracts/availability';
+import type {
+  CartEvent,
+  CreateEvent,
+  EventPeriod,
+  UpdateEvent,
+} from '@coffee-cart/core/contracts/events';
+import {
+  keepPreviousData,
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { api } from './client';
+import { fromLists } from './from-lists';
+
+const LISTS = ['events', 'list'];
+
+export const useEvents = (period: EventPeriod): UseQueryResult<CartEvent[]> =>
+  useQuery({
+    queryKey: [...LISTS, period],
+    queryFn: () => api.list<CartEvent>('/events', { period }),
+  });
+
+export const useEvent = (id: string): UseQueryResult<CartEvent> =>
+  useQuery({
+    queryKey: ['events', id],
+    queryFn: () => api.get<CartEvent>(`/events/${id}`),
+    ...fromLists<CartEvent>(LISTS, id),
+  });
+
+/** Keeps the names on screen, as placeholder data, while new times are checked. */
+export const useStaffAvailability = (
+  query: StaffAvailabilityQuery | null,
+): UseQueryResult<StaffAvailability[]> =>
+  useQuery({
+    queryKey: ['staff-availability', query],
+    queryFn: query
+      ? () => api.list<StaffAvailability>('/staff-availability', { ...query })
+      : skipToken,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+
+export const createEvent = (input: CreateEvent): Promise<CartEvent> =>
+  api.post('/events', input);
+
+export const updateEvent = (
+  id: string,
+  changes: UpdateEvent,
+): Promise<CartEvent> => api.patch(`/events/${id}`, changes);
+
+export const deleteEvent = (id: string): Promise<void> =>
+  api.delete(`/events/${id}`);

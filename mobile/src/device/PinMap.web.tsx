@@ -1,0 +1,1 @@
+export { SketchMap as PinMap } from './SketchMap';
