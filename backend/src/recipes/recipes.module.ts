@@ -1,4 +1,19 @@
 import { Module } from '@nestjs/common';
+import { InventoryModule } from '../inventory/inventory.module';
+import { BatchesController } from './batches.controller';
+import { BatchesService } from './batches.service';
+import { MenuCostsService } from './menu-costs.service';
+import { MenuItemsController } from './menu-items.controller';
+import { MenuItemsService } from './menu-items.service';
+import { MenuOptionsController } from './menu-options.controller';
+import { MenuOptionsService } from './menu-options.service';
+import { RecipeBookService } from './recipe-book.service';
+import { RecipeUsesService } from './recipe-uses.service';
 
-@Module({})
+@Module({
+  imports: [InventoryModule],
+  controllers: [MenuItemsController, BatchesController, MenuOptionsController],
+  providers: [BatchesService, MenuCostsService, MenuItemsService, MenuOptionsService, RecipeBookService, RecipeUsesService],
+  exports: [BatchesService, MenuCostsService, MenuItemsService, RecipeBookService],
+})
 export class RecipesModule {}

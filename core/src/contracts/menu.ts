@@ -7,8 +7,8 @@ export const MENU_LIMITS = {
   sizes: 8,
   lines: 50,
   options: 50,
-  unitSizes: 20,
   whatIfPrices: 100,
+  targetPercent: '99.9',
 } as const;
 
 /** What a line is made of: a stock item or a batch. Exactly one is set. */

@@ -48,6 +48,8 @@ export interface RecipeBook extends Pantry {
   pricing: Pricing;
 }
 
+export type Recipes = Pick<RecipeBook, 'drinks' | 'batches' | 'options'>;
+
 /** Items and batches have UUIDs, so either id alone tells sources apart. */
 export function sourceId(source: Source): string {
   return source.inventoryItemId ?? source.batchId ?? '';

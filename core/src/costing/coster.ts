@@ -26,6 +26,10 @@ export interface Measurable extends Measures {
   unit: Unit;
 }
 
+export function measuresOf({ name, yieldUnit, densityGPerMl, unitSizes }: BatchRecipe): Measurable {
+ return { name, unit: yieldUnit, densityGPerMl, unitSizes };
+}
+
 const NO_PROBLEMS: readonly CostProblem[] = [];
 
 const unknown = (...problems: CostProblem[]): Cost => ({
@@ -89,7 +93,7 @@ export class Coster {
       return this.ingredients.get(source.inventoryItemId);
     }
     const batch = this.batches.get(sourceId(source));
-    return batch && { ...batch, unit: batch.yieldUnit };
+    return batch && measuresOf(batch);
   }
 
   line(line: Line): Cost {

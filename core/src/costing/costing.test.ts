@@ -16,7 +16,6 @@ import {
 } from '../numbers';
 import {
   atTrialPrice,
-  breaksLine,
   costChanges,
   Coster,
   costHistory,
@@ -28,7 +27,9 @@ import {
   figuresOf,
   findLoop,
   itemIdsIn,
+  lostUnits,
   recipeRows,
+  recipesMeasuring,
   scaleBatch,
   suggestedPrice,
   usesOf,
@@ -405,15 +406,10 @@ describe('when prices move', () => {
   });
 
   it('tells a unit change that converts from one that does not', () => {
-    expect(breaksLine({ unit: 'g' }, beans, { ...beans, unit: 'kg' })).toBe(
-      false,
-    );
-    expect(breaksLine({ unit: 'g' }, beans, { ...beans, unit: 'each' })).toBe(
-      true,
-    );
-    expect(breaksLine({ unit: 'ml' }, beans, { ...beans, unit: 'each' })).toBe(
-      false,
-    );
+    expect(lostUnits(beans, { ...beans, unit: 'kg' })).toEqual([]);
+    const lost = lostUnits(beans, { ...beans, unit: 'each' });
+    expect(lost).toEqual(['g', 'kg', 'oz', 'lb']);
+    expect(recipesMeasuring({ inventoryItemId: 'Beans' }, lost, menu)).toEqual(['Latte', 'Retired', 'Shot']);
   });
 
   it("charts today's recipe at past prices", () => {

@@ -6,6 +6,7 @@ import {
   type Standing,
 } from '../contracts/menu';
 import { exact, toDecimalOrNull } from '../numbers';
+import { fold } from '../text';
 import type { DrinkRecipe, SizeRecipe } from './book';
 import type { Cost, Coster } from './coster';
 import { figuresOf, pricingFor, suggestedPrice, type Figures } from './margin';
@@ -62,3 +63,17 @@ export const STANDING_LABELS: Record<Standing, string> = {
   no_price: 'No price',
   on_target: 'On target',
 };
+
+/** Several sizes need names that differ. Keyed by the field's path. */
+export function sizeNameProblems(sizes: readonly { name?: string }[]): Record<string, string> {
+  const problems: Record<string, string> = {};
+  const names = sizes.map(({ name = '' }) => fold(name));
+  names.forEach((name, index) => {
+    if (name === '' && names.length > 1) {
+      problems[`sizes.${index}.name`] = 'Name this size.';
+    } else if (names.indexOf(name) < index) {
+      problems[`sizes.${index}.name`] = 'Another size has this name.';
+    }
+  });
+  return problems;
+}

@@ -8,4 +8,5 @@ export * from './margin';
 export * from './nesting';
 export * from './options';
 export * from './problems';
+export * from './summary';
 export * from './usage';

@@ -1,17 +1,16 @@
 import type { Ingredient } from '../contracts/inventory';
-import type { Line, Source } from '../contracts/menu';
-import { conversion } from '../units';
+import type { Line, Source, Swap } from '../contracts/menu';
+import { unitsFor, type Unit } from '../units';
 import {
   byId,
   sourceId,
   type BatchRecipe,
   type OptionRecipe,
-  type RecipeBook,
+  type Recipes,
 } from './book';
 import type { Measurable } from './coster';
 import { walkBatches } from './nesting';
 
-type Recipes = Pick<RecipeBook, 'drinks' | 'batches' | 'options'>;
 
 export interface Use {
   kind: 'drink' | 'batch' | 'option';
@@ -21,8 +20,8 @@ export interface Use {
   through: string | null;
 }
 
-export function optionSources({ swap, lines }: OptionRecipe): Source[] {
-  return swap ? [swap.from, swap.to] : [...lines];
+export function optionSources<S extends Source>({ swap, lines }: { swap: Swap<S> | null; lines: readonly S[] }): readonly S[] {
+  return swap ? [swap.from, swap.to] : lines;
 }
 
 /** The given ids, and those of every batch that holds one at any depth. */
@@ -90,13 +89,30 @@ export function itemIdsIn(
   );
 }
 
-/** Whether a line could be measured out before a change, and cannot after. */
-export function breaksLine(
-  { unit }: Pick<Line, 'unit'>,
-  before: Measurable,
-  after: Measurable,
-): boolean {
-  const converts = (source: Measurable): boolean =>
-    !conversion(unit, source.unit, source).missing;
-  return converts(before) && !converts(after);
+/** The units that could be measured out before a change, and cannot after. */
+export function lostUnits(before: Measurable, after: Measurable): Unit[] {
+  const kept = unitsFor(after);
+  return unitsFor(before).filter((unit) => !kept.includes(unit));
+}
+
+/** The recipes that measure the source in one of the units, or swap it in for one. */
+export function recipesMeasuring(
+  source: Source,
+  units: readonly Unit[],
+  { drinks, batches, options }: Recipes,
+): string[] {
+  const measures = (lines: readonly Line[], what = source): boolean =>
+    lines.some((line) => sourceId(line) === sourceId(what) && units.includes(line.unit));
+  const isSwappedIn = ({ id, swap }: OptionRecipe): boolean =>
+    swap !== null &&
+    sourceId(swap.to) === sourceId(source) &&
+    drinks.some(
+      ({ optionIds, sizes }) =>
+        optionIds.includes(id) && sizes.some(({ lines }) => measures(lines, swap.from)),
+    );
+  return [
+    ...drinks.filter(({ sizes }) => sizes.some(({ lines }) => measures(lines))),
+    ...batches.filter(({ lines }) => measures(lines)),
+    ...options.filter((option) => measures(option.lines) || isSwappedIn(option)),
+  ].map(({ name }) => name);
 }
