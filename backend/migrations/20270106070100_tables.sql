@@ -431,6 +431,93 @@ CREATE TABLE "receipts" (
 );
 --> statement-breakpoint
 ALTER TABLE "receipts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "batches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"name" text NOT NULL,
+	"yield_quantity" numeric NOT NULL,
+	"yield_unit" text NOT NULL,
+	"density_g_per_ml" numeric,
+	"unit_sizes" jsonb NOT NULL,
+	"method" text NOT NULL,
+	"archived" boolean NOT NULL,
+	"version" integer NOT NULL,
+	CONSTRAINT "batches_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "yield" CHECK (yield_quantity > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "batches" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "menu_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"method" text NOT NULL,
+	"archived" boolean NOT NULL,
+	"version" integer NOT NULL,
+	CONSTRAINT "menu_items_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "menu_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "menu_options" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"name" text NOT NULL,
+	"upcharge" numeric NOT NULL,
+	"from_item_id" uuid,
+	"from_batch_id" uuid,
+	"to_item_id" uuid,
+	"to_batch_id" uuid,
+	"version" integer NOT NULL,
+	CONSTRAINT "menu_options_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "swap" CHECK ((num_nonnulls(from_item_id, from_batch_id), num_nonnulls(to_item_id, to_batch_id)) in ((0, 0), (1, 1)))
+);
+--> statement-breakpoint
+ALTER TABLE "menu_options" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "menu_sizes" (
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"menu_item_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"name" text NOT NULL,
+	"price" numeric NOT NULL,
+	CONSTRAINT "menu_sizes_business_id_menu_item_id_position_pk" PRIMARY KEY("business_id","menu_item_id","position"),
+	CONSTRAINT "price" CHECK (price >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "menu_sizes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "menu_targets" (
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"menu_item_id" uuid NOT NULL,
+	"target_margin_percent" numeric NOT NULL,
+	CONSTRAINT "menu_targets_business_id_menu_item_id_pk" PRIMARY KEY("business_id","menu_item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "menu_targets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "offered_options" (
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"menu_item_id" uuid NOT NULL,
+	"option_id" uuid NOT NULL,
+	CONSTRAINT "offered_options_business_id_menu_item_id_option_id_pk" PRIMARY KEY("business_id","menu_item_id","option_id")
+);
+--> statement-breakpoint
+ALTER TABLE "offered_options" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "recipe_lines" (
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"menu_item_id" uuid,
+	"parent_batch_id" uuid,
+	"option_id" uuid,
+	"size" integer NOT NULL,
+	"position" integer NOT NULL,
+	"inventory_item_id" uuid,
+	"batch_id" uuid,
+	"quantity" numeric NOT NULL,
+	"unit" text NOT NULL,
+	CONSTRAINT "one_recipe" CHECK (num_nonnulls(menu_item_id, parent_batch_id, option_id) = 1),
+	CONSTRAINT "one_source" CHECK (num_nonnulls(inventory_item_id, batch_id) = 1),
+	CONSTRAINT "quantity" CHECK (quantity > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "recipe_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "media_files" (
 	"key" uuid PRIMARY KEY NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL
@@ -515,6 +602,26 @@ ALTER TABLE "photos" ADD CONSTRAINT "maintenance_id_fk" FOREIGN KEY ("business_i
 ALTER TABLE "photos" ADD CONSTRAINT "fault_id_fk" FOREIGN KEY ("business_id","fault_id") REFERENCES "public"."faults"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pos_links" ADD CONSTRAINT "pos_links_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "batches" ADD CONSTRAINT "batches_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_options" ADD CONSTRAINT "menu_options_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_options" ADD CONSTRAINT "from_item_id_fk" FOREIGN KEY ("business_id","from_item_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_options" ADD CONSTRAINT "from_batch_id_fk" FOREIGN KEY ("business_id","from_batch_id") REFERENCES "public"."batches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_options" ADD CONSTRAINT "to_item_id_fk" FOREIGN KEY ("business_id","to_item_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_options" ADD CONSTRAINT "to_batch_id_fk" FOREIGN KEY ("business_id","to_batch_id") REFERENCES "public"."batches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_sizes" ADD CONSTRAINT "menu_sizes_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_sizes" ADD CONSTRAINT "menu_item_id_fk" FOREIGN KEY ("business_id","menu_item_id") REFERENCES "public"."menu_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_targets" ADD CONSTRAINT "menu_targets_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_targets" ADD CONSTRAINT "menu_item_id_fk" FOREIGN KEY ("business_id","menu_item_id") REFERENCES "public"."menu_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offered_options" ADD CONSTRAINT "offered_options_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offered_options" ADD CONSTRAINT "menu_item_id_fk" FOREIGN KEY ("business_id","menu_item_id") REFERENCES "public"."menu_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offered_options" ADD CONSTRAINT "option_id_fk" FOREIGN KEY ("business_id","option_id") REFERENCES "public"."menu_options"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipe_lines" ADD CONSTRAINT "recipe_lines_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipe_lines" ADD CONSTRAINT "menu_item_id_fk" FOREIGN KEY ("business_id","menu_item_id") REFERENCES "public"."menu_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipe_lines" ADD CONSTRAINT "parent_batch_id_fk" FOREIGN KEY ("business_id","parent_batch_id") REFERENCES "public"."batches"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipe_lines" ADD CONSTRAINT "option_id_fk" FOREIGN KEY ("business_id","option_id") REFERENCES "public"."menu_options"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipe_lines" ADD CONSTRAINT "inventory_item_id_fk" FOREIGN KEY ("business_id","inventory_item_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipe_lines" ADD CONSTRAINT "batch_id_fk" FOREIGN KEY ("business_id","batch_id") REFERENCES "public"."batches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vendors" ADD CONSTRAINT "vendors_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "checklist_runs_business_id_date_index" ON "checklist_runs" USING btree ("business_id","date");--> statement-breakpoint
@@ -534,6 +641,9 @@ CREATE INDEX "stock_movements_receipt_id_index" ON "stock_movements" USING btree
 CREATE INDEX "availability_business_id_member_id_index" ON "availability" USING btree ("business_id","member_id");--> statement-breakpoint
 CREATE INDEX "notes_business_id_created_at_index" ON "notes" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_sort_order_index" ON "photos" USING btree ("owner_id","sort_order");--> statement-breakpoint
+CREATE INDEX "recipe_lines_business_id_menu_item_id_index" ON "recipe_lines" USING btree ("business_id","menu_item_id");--> statement-breakpoint
+CREATE INDEX "recipe_lines_business_id_parent_batch_id_index" ON "recipe_lines" USING btree ("business_id","parent_batch_id");--> statement-breakpoint
+CREATE INDEX "recipe_lines_business_id_option_id_index" ON "recipe_lines" USING btree ("business_id","option_id");--> statement-breakpoint
 CREATE POLICY "server_only" ON "sessions" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
 CREATE POLICY "server_only" ON "sign_in_challenges" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
 CREATE POLICY "server_only" ON "sign_in_counters" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
@@ -657,6 +767,34 @@ CREATE POLICY "reads" ON "receipts" AS PERMISSIVE FOR SELECT TO "coffee_cart_mem
 CREATE POLICY "inserts" ON "receipts" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "receipts" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "receipts" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "batches" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "batches" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "batches" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "batches" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "menu_items" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "menu_items" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "menu_items" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "menu_items" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "menu_options" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "menu_options" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "menu_options" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "menu_options" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "menu_sizes" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "menu_sizes" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "menu_sizes" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "menu_sizes" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "menu_targets" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "menu_targets" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "menu_targets" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "menu_targets" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "offered_options" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "offered_options" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "offered_options" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "offered_options" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "recipe_lines" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "recipe_lines" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "recipe_lines" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "recipe_lines" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "server_only" ON "media_files" AS PERMISSIVE FOR ALL TO "coffee_cart_member" USING (false);--> statement-breakpoint
 CREATE POLICY "reads" ON "vendors" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "inserts" ON "vendors" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint

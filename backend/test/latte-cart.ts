@@ -5,8 +5,17 @@ import type { LocalServer } from '../src/client/local-server';
 export async function latteCart(server: LocalServer) {
   const cart = await server.newCart();
   const { owner } = cart;
-  const beans = await owner.post('/inventory', { name: 'Beans', unit: 'g', quantity: 2000, unitCost: 0.03 });
-  const milk = await owner.post('/inventory', { name: 'Milk', unit: 'ml', unitCost: 0.002 });
+  const beans = await owner.post('/inventory', {
+    name: 'Beans',
+    unit: 'g',
+    quantity: 2000,
+    unitCost: 0.03,
+  });
+  const milk = await owner.post('/inventory', {
+    name: 'Milk',
+    unit: 'ml',
+    unitCost: 0.002,
+  });
   const latte = await owner.post<MenuItem>('/menu-items', {
     name: 'Latte',
     category: 'Coffee',

@@ -1,6 +1,15 @@
 import type { Page } from '@coffee-cart/core/contracts/common';
 import type { Batch } from '@coffee-cart/core/contracts/menu';
-import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
@@ -13,7 +22,10 @@ export class BatchesController {
 
   @Get()
   @For('staff', 'List the batches, with costs for owners')
-  list(@As() caller: Caller, @Query() query: RecipesQuery): Promise<Page<Batch>> {
+  list(
+    @As() caller: Caller,
+    @Query() query: RecipesQuery,
+  ): Promise<Page<Batch>> {
     return caller.read((scope) => this.batches.list(scope, query));
   }
 
@@ -31,7 +43,11 @@ export class BatchesController {
 
   @Patch(':id')
   @For('owners', 'Change a batch')
-  update(@As() caller: Caller, @IdParam() id: string, @Body() changes: UpdateBatchDto): Promise<Batch> {
+  update(
+    @As() caller: Caller,
+    @IdParam() id: string,
+    @Body() changes: UpdateBatchDto,
+  ): Promise<Batch> {
     return caller.write((scope) => this.batches.update(scope, id, changes));
   }
 

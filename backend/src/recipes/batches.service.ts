@@ -1,7 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@coffee-cart/core/contracts/common';
-import type { Batch, CreateBatch, UpdateBatch } from '@coffee-cart/core/contracts/menu';
-import { byId, Coster, findLoop, measuresOf, withRecords } from '@coffee-cart/core/costing';
+import type {
+  Batch,
+  CreateBatch,
+  UpdateBatch,
+} from '@coffee-cart/core/contracts/menu';
+import {
+  byId,
+  Coster,
+  findLoop,
+  measuresOf,
+  withRecords,
+} from '@coffee-cart/core/costing';
 import { toDecimalOrNull } from '@coffee-cart/core/numbers';
 import { findRedundantSize } from '@coffee-cart/core/units';
 import { Injectable } from '@nestjs/common';
@@ -36,12 +46,17 @@ const blankBatch = (): Batch => ({
   version: 0,
 });
 
-function withFields(batch: Batch | undefined, { lines, ...fields }: UpdateBatch): Batch {
+function withFields(
+  batch: Batch | undefined,
+  { lines, ...fields }: UpdateBatch,
+): Batch {
   if (!batch) throw new NotFoundError('batch');
   const changed = revised(batch, fields);
   const redundant = findRedundantSize(changed);
   if (!redundant) return changed;
-  throw new InvalidError({ [`unitSizes.${redundant.index}.unit`]: redundant.message });
+  throw new InvalidError({
+    [`unitSizes.${redundant.index}.unit`]: redundant.message,
+  });
 }
 
 @Injectable()
@@ -51,8 +66,14 @@ export class BatchesService {
     private readonly uses: RecipeUsesService,
   ) {}
 
-  async list(scope: Scope, { includeArchived }: RecipesQuery): Promise<Page<Batch>> {
-    const items = await this.read(scope, ({ archived }) => includeArchived || !archived);
+  async list(
+    scope: Scope,
+    { includeArchived }: RecipesQuery,
+  ): Promise<Page<Batch>> {
+    const items = await this.read(
+      scope,
+      ({ archived }) => includeArchived || !archived,
+    );
     return { items, next: null };
   }
 
@@ -62,7 +83,10 @@ export class BatchesService {
   }
 
   get(scope: Scope, id: string): Promise<Batch> {
-    return one(this.read(scope, (batch) => batch.id === id), 'batch');
+    return one(
+      this.read(scope, (batch) => batch.id === id),
+      'batch',
+    );
   }
 
   async create(scope: Scope, input: CreateBatch): Promise<Batch> {
@@ -79,17 +103,26 @@ export class BatchesService {
   }
 
   /** Gives the ids: those created, then those updated. */
-  async saveMany(scope: Scope, { create, update }: BatchChanges): Promise<string[]> {
+  async saveMany(
+    scope: Scope,
+    { create, update }: BatchChanges,
+  ): Promise<string[]> {
     await this.book.takeTurn(scope);
     const inputs = [...create, ...update];
-    const pantry = await this.book.pantry(scope, inputs.flatMap(({ lines = [] }) => lines));
+    const pantry = await this.book.pantry(
+      scope,
+      inputs.flatMap(({ lines = [] }) => lines),
+    );
     const stored = byId(pantry.batches);
     const changed = [
       ...create.map((input) => withFields(blankBatch(), input)),
       ...update.map((changes) => withFields(stored.get(changes.id), changes)),
     ];
 
-    const coster = new Coster({ ingredients: pantry.ingredients, batches: withRecords(pantry.batches, changed) });
+    const coster = new Coster({
+      ingredients: pantry.ingredients,
+      batches: withRecords(pantry.batches, changed),
+    });
     changed.forEach((batch, index) => {
       const lines = inputs[index]?.lines;
       if (lines) batch.lines = resolveLines(lines, coster, 'lines');
@@ -101,7 +134,12 @@ export class BatchesService {
     for (const batch of changed) {
       const before = stored.get(batch.id);
       if (!before) continue;
-      await this.uses.refuseBreaking(scope, { batchId: batch.id }, measuresOf(before), measuresOf(batch));
+      await this.uses.refuseBreaking(
+        scope,
+        { batchId: batch.id },
+        measuresOf(before),
+        measuresOf(batch),
+      );
     }
     return changed.map(({ id }) => id);
   }
@@ -112,7 +150,10 @@ export class BatchesService {
     await scope.tx.delete(batches).where(eq(batches.id, id));
   }
 
-  private async read(scope: Scope, isWanted: (batch: Batch) => boolean): Promise<Batch[]> {
+  private async read(
+    scope: Scope,
+    isWanted: (batch: Batch) => boolean,
+  ): Promise<Batch[]> {
     const all = await readBatches(scope.tx);
     const wanted = all.filter(isWanted);
     const lines = wanted.flatMap((batch) => batch.lines);
@@ -121,7 +162,11 @@ export class BatchesService {
     if (!scope.isOwner) return wanted;
     return wanted.map((batch) => {
       const { total, problems } = coster.batch(batch);
-      return { ...batch, cost: toDecimalOrNull(total), problems: [...problems] };
+      return {
+        ...batch,
+        cost: toDecimalOrNull(total),
+        problems: [...problems],
+      };
     });
   }
 }

@@ -1,6 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { CostChange, CostPoint, MenuSummary, WhatIf } from '@coffee-cart/core/contracts/menu';
-import { atTrialPrice, byId, costChanges, costHistory, itemIdsIn, summarizeMenu, withRecords } from '@coffee-cart/core/costing';
+import type {
+  CostChange,
+  CostPoint,
+  MenuSummary,
+  WhatIf,
+} from '@coffee-cart/core/contracts/menu';
+import {
+  atTrialPrice,
+  byId,
+  costChanges,
+  costHistory,
+  itemIdsIn,
+  summarizeMenu,
+  withRecords,
+} from '@coffee-cart/core/costing';
 import { Injectable } from '@nestjs/common';
 import { not } from 'drizzle-orm';
 import type { Scope } from '../common/scope';
@@ -23,8 +36,16 @@ export class MenuCostsService {
 
   async summary(scope: Scope): Promise<MenuSummary> {
     if (!scope.pricing) {
-      const drinkCount = await scope.tx.$count(menuItems, not(menuItems.archived));
-      return { drinkCount, incompleteCount: 0, belowTargetCount: 0, belowTarget: [] };
+      const drinkCount = await scope.tx.$count(
+        menuItems,
+        not(menuItems.archived),
+      );
+      return {
+        drinkCount,
+        incompleteCount: 0,
+        belowTargetCount: 0,
+        belowTarget: [],
+      };
     }
     const drinks = await readDrinks(scope.tx);
     const { coster } = await this.book.pantry(scope, linesOfDrinks(drinks));
@@ -32,12 +53,16 @@ export class MenuCostsService {
   }
 
   /** Runs work that may change ingredients, and tells which drinks it moved. */
-  async track<T>(scope: Scope, work: () => Promise<T>): Promise<{ result: T; changes: CostChange[] }> {
+  async track<T>(
+    scope: Scope,
+    work: () => Promise<T>,
+  ): Promise<{ result: T; changes: CostChange[] }> {
     const before = byId(await this.inventory.ingredients(scope));
     const result = await work();
     const book = await this.book.load(scope);
     const changed = book.ingredients.filter(
-      (item) => before.has(item.id) && !isDeepStrictEqual(before.get(item.id), item),
+      (item) =>
+        before.has(item.id) && !isDeepStrictEqual(before.get(item.id), item),
     );
     const ingredients = withRecords(book.ingredients, [...before.values()]);
     return { result, changes: costChanges({ ...book, ingredients }, changed) };
@@ -48,7 +73,8 @@ export class MenuCostsService {
     const ingredients = byId(book.ingredients);
     const tried = prices.map((trial, index) => {
       const item = ingredients.get(trial.inventoryItemId);
-      if (!item) throw new UnknownSourceError(`prices.${index}.inventoryItemId`);
+      if (!item)
+        throw new UnknownSourceError(`prices.${index}.inventoryItemId`);
       return atTrialPrice(item, trial);
     });
     return costChanges(book, tried);
@@ -58,7 +84,9 @@ export class MenuCostsService {
     const drink = await one(readDrinks(scope.tx, [id]), 'drink');
     const lines = linesOfDrinks([drink]);
     const pantry = await this.book.pantry(scope, lines);
-    const prices = await this.prices.pricesOf(scope, [...itemIdsIn(lines, pantry.batches)]);
+    const prices = await this.prices.pricesOf(scope, [
+      ...itemIdsIn(lines, pantry.batches),
+    ]);
     return costHistory(drink, pantry, prices);
   }
 }

@@ -1,20 +1,44 @@
 import type { Page } from '@coffee-cart/core/contracts/common';
-import type { CostChange, CostPoint, MenuItem } from '@coffee-cart/core/contracts/menu';
-import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
+import type {
+  CostChange,
+  CostPoint,
+  MenuItem,
+} from '@coffee-cart/core/contracts/menu';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
-import { CreateMenuItemDto, RecipesQuery, UpdateMenuItemDto, WhatIfDto } from './dto/recipe.dto';
+import {
+  CreateMenuItemDto,
+  RecipesQuery,
+  UpdateMenuItemDto,
+  WhatIfDto,
+} from './dto/recipe.dto';
 import { MenuCostsService } from './menu-costs.service';
 import { MenuItemsService } from './menu-items.service';
 
 @Controller('menu-items')
 export class MenuItemsController {
-  constructor(private readonly drinks: MenuItemsService, private readonly costs: MenuCostsService) {}
+  constructor(
+    private readonly drinks: MenuItemsService,
+    private readonly costs: MenuCostsService,
+  ) {}
 
   @Get()
   @For('staff', 'List the menu, with costs and margins for owners')
-  list(@As() caller: Caller, @Query() query: RecipesQuery): Promise<Page<MenuItem>> {
+  list(
+    @As() caller: Caller,
+    @Query() query: RecipesQuery,
+  ): Promise<Page<MenuItem>> {
     return caller.read((scope) => this.drinks.list(scope, query));
   }
 
@@ -26,13 +50,20 @@ export class MenuItemsController {
 
   @Post()
   @For('owners', 'Add a drink')
-  create(@As() caller: Caller, @Body() input: CreateMenuItemDto): Promise<MenuItem> {
+  create(
+    @As() caller: Caller,
+    @Body() input: CreateMenuItemDto,
+  ): Promise<MenuItem> {
     return caller.write((scope) => this.drinks.create(scope, input));
   }
 
   @Patch(':id')
   @For('owners', 'Change a drink')
-  update(@As() caller: Caller, @IdParam() id: string, @Body() changes: UpdateMenuItemDto): Promise<MenuItem> {
+  update(
+    @As() caller: Caller,
+    @IdParam() id: string,
+    @Body() changes: UpdateMenuItemDto,
+  ): Promise<MenuItem> {
     return caller.write((scope) => this.drinks.update(scope, id, changes));
   }
 
@@ -45,7 +76,10 @@ export class MenuItemsController {
 
   @Get(':id/cost-history')
   @For('owners', "Cost today's recipe at past prices")
-  async history(@As() caller: Caller, @IdParam() id: string): Promise<Page<CostPoint>> {
+  async history(
+    @As() caller: Caller,
+    @IdParam() id: string,
+  ): Promise<Page<CostPoint>> {
     const items = await caller.read((scope) => this.costs.history(scope, id));
     return { items, next: null };
   }
@@ -53,7 +87,10 @@ export class MenuItemsController {
   @Post('what-if')
   @HttpCode(200)
   @For('owners', 'Try ingredient prices on the menu without saving them')
-  async whatIf(@As() caller: Caller, @Body() input: WhatIfDto): Promise<Page<CostChange>> {
+  async whatIf(
+    @As() caller: Caller,
+    @Body() input: WhatIfDto,
+  ): Promise<Page<CostChange>> {
     const items = await caller.read((scope) => this.costs.whatIf(scope, input));
     return { items, next: null };
   }

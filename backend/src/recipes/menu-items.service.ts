@@ -1,8 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Pricing } from '@coffee-cart/core/contracts/account';
 import type { Page } from '@coffee-cart/core/contracts/common';
-import type { CreateMenuItem, MenuItem, MenuSize, UpdateMenuItem } from '@coffee-cart/core/contracts/menu';
-import { byId, costSize, sizeNameProblems, type Coster } from '@coffee-cart/core/costing';
+import type {
+  CreateMenuItem,
+  MenuItem,
+  MenuSize,
+  UpdateMenuItem,
+} from '@coffee-cart/core/contracts/menu';
+import {
+  byId,
+  costSize,
+  sizeNameProblems,
+  type Coster,
+} from '@coffee-cart/core/costing';
 import { Injectable } from '@nestjs/common';
 import { and, eq, not } from 'drizzle-orm';
 import { InvalidError, NotFoundError } from '../common/errors';
@@ -10,7 +20,11 @@ import type { Scope } from '../common/scope';
 import { alphabetically } from '../database/paging';
 import { one } from '../database/records';
 import type { RecipesQuery } from './dto/recipe.dto';
-import { linesOfDrinks, nameSources, RecipeBookService } from './recipe-book.service';
+import {
+  linesOfDrinks,
+  nameSources,
+  RecipeBookService,
+} from './recipe-book.service';
 import { refuseIfStale, resolveLines, revised } from './recipe-input';
 import { menuItems } from './recipes.schema';
 import { readDrinks, writeDrinks, type StoredDrink } from './stored-drinks';
@@ -34,18 +48,29 @@ const blankDrink = (): StoredDrink => ({
   targetMarginPercent: null,
 });
 
-function sizesAfter(drink: StoredDrink, { sizes, price, lines }: UpdateMenuItem, coster: Coster): StoredDrink['sizes'] {
+function sizesAfter(
+  drink: StoredDrink,
+  { sizes, price, lines }: UpdateMenuItem,
+  coster: Coster,
+): StoredDrink['sizes'] {
   if (!sizes) {
     const [first = EMPTY_SIZE, ...others] = drink.sizes;
     return [
-      { name: first.name, price: price ?? first.price, lines: lines ? resolveLines(lines, coster, 'lines') : first.lines },
+      {
+        name: first.name,
+        price: price ?? first.price,
+        lines: lines ? resolveLines(lines, coster, 'lines') : first.lines,
+      },
       ...others,
     ];
   }
   if (price || lines) {
-    throw new InvalidError({ sizes: 'Send sizes, or a price and lines, not both.' });
+    throw new InvalidError({
+      sizes: 'Send sizes, or a price and lines, not both.',
+    });
   }
-  if (sizes.length === 0) throw new InvalidError({ sizes: 'Give at least one.' });
+  if (sizes.length === 0)
+    throw new InvalidError({ sizes: 'Give at least one.' });
   const problems = sizeNameProblems(sizes);
   if (Object.keys(problems).length > 0) throw new InvalidError(problems);
   return sizes.map((size, index) => ({
@@ -56,13 +81,27 @@ function sizesAfter(drink: StoredDrink, { sizes, price, lines }: UpdateMenuItem,
 }
 
 /** Without `pricing`, which employees lack, no figure or target is given. */
-function toMenuItem(stored: StoredDrink, coster: Coster, pricing: Pricing | null): MenuItem {
+function toMenuItem(
+  stored: StoredDrink,
+  coster: Coster,
+  pricing: Pricing | null,
+): MenuItem {
   const { targetMarginPercent, ...drink } = stored;
   const sizes: MenuSize[] = pricing
-    ? drink.sizes.map((size) => ({ ...size, ...costSize(stored, size, coster, pricing) }))
+    ? drink.sizes.map((size) => ({
+        ...size,
+        ...costSize(stored, size, coster, pricing),
+      }))
     : drink.sizes;
-  const { price, lines, cost, marginPercent }: MenuSize = sizes[0] ?? EMPTY_SIZE;
-  return { ...drink, sizes, price, lines, ...(pricing && { cost, marginPercent, targetMarginPercent }) };
+  const { price, lines, cost, marginPercent }: MenuSize =
+    sizes[0] ?? EMPTY_SIZE;
+  return {
+    ...drink,
+    sizes,
+    price,
+    lines,
+    ...(pricing && { cost, marginPercent, targetMarginPercent }),
+  };
 }
 
 @Injectable()
@@ -79,7 +118,13 @@ export class MenuItemsService {
       .orderBy(...paging.order)
       .limit(paging.limit);
     const { items, next } = paging.of(rows, ({ name }) => name);
-    return { items: await this.read(scope, items.map(({ id }) => id)), next };
+    return {
+      items: await this.read(
+        scope,
+        items.map(({ id }) => id),
+      ),
+      next,
+    };
   }
 
   /** Archived drinks too. */
@@ -96,7 +141,11 @@ export class MenuItemsService {
     return one(this.read(scope, ids), 'drink');
   }
 
-  async update(scope: Scope, id: string, changes: UpdateMenuItem): Promise<MenuItem> {
+  async update(
+    scope: Scope,
+    id: string,
+    changes: UpdateMenuItem,
+  ): Promise<MenuItem> {
     await this.book.takeTurn(scope);
     refuseIfStale(await this.get(scope, id), changes);
     await this.saveMany(scope, { create: [], update: [{ ...changes, id }] });
@@ -104,21 +153,39 @@ export class MenuItemsService {
   }
 
   /** Gives the ids: those created, then those updated. */
-  async saveMany(scope: Scope, { create, update }: DrinkChanges): Promise<string[]> {
+  async saveMany(
+    scope: Scope,
+    { create, update }: DrinkChanges,
+  ): Promise<string[]> {
     await this.book.takeTurn(scope);
-    const stored = byId(await readDrinks(scope.tx, update.map(({ id }) => id)));
+    const stored = byId(
+      await readDrinks(
+        scope.tx,
+        update.map(({ id }) => id),
+      ),
+    );
     const { coster } = await this.book.pantry(
       scope,
-      [...create, ...update].flatMap((input) => (input.sizes ?? [input]).flatMap(({ lines = [] }) => lines)),
+      [...create, ...update].flatMap((input) =>
+        (input.sizes ?? [input]).flatMap(({ lines = [] }) => lines),
+      ),
     );
-    function apply(drink: StoredDrink | undefined, changes: UpdateMenuItem): StoredDrink {
+    function apply(
+      drink: StoredDrink | undefined,
+      changes: UpdateMenuItem,
+    ): StoredDrink {
       if (!drink) throw new NotFoundError('drink');
       const { price, lines, ...fields } = changes;
-      return revised(drink, { ...fields, sizes: sizesAfter(drink, changes, coster) });
+      return revised(drink, {
+        ...fields,
+        sizes: sizesAfter(drink, changes, coster),
+      });
     }
     const drinks = [
       ...create.map((input) => apply(blankDrink(), input)),
-      ...update.map(({ id, ...changes }) => apply(stored.get(id.toLowerCase()), changes)),
+      ...update.map(({ id, ...changes }) =>
+        apply(stored.get(id.toLowerCase()), changes),
+      ),
     ];
     await writeDrinks(scope.tx, drinks);
     return drinks.map(({ id }) => id);
@@ -126,7 +193,10 @@ export class MenuItemsService {
 
   async remove(scope: Scope, id: string): Promise<void> {
     await this.book.takeTurn(scope);
-    await one(scope.tx.delete(menuItems).where(eq(menuItems.id, id)).returning(), 'drink');
+    await one(
+      scope.tx.delete(menuItems).where(eq(menuItems.id, id)).returning(),
+      'drink',
+    );
   }
 
   private async read(scope: Scope, ids?: string[]): Promise<MenuItem[]> {

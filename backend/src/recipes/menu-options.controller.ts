@@ -1,6 +1,14 @@
 import type { Page } from '@coffee-cart/core/contracts/common';
 import type { MenuOption } from '@coffee-cart/core/contracts/menu';
-import { Body, Controller, Delete, Get, HttpCode, Patch, Post } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+} from '@nestjs/common';
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
@@ -26,13 +34,20 @@ export class MenuOptionsController {
 
   @Post()
   @For('owners', 'Add an option')
-  create(@As() caller: Caller, @Body() input: CreateMenuOptionDto): Promise<MenuOption> {
+  create(
+    @As() caller: Caller,
+    @Body() input: CreateMenuOptionDto,
+  ): Promise<MenuOption> {
     return caller.write((scope) => this.options.create(scope, input));
   }
 
   @Patch(':id')
   @For('owners', 'Change an option')
-  update(@As() caller: Caller, @IdParam() id: string, @Body() changes: UpdateMenuOptionDto): Promise<MenuOption> {
+  update(
+    @As() caller: Caller,
+    @IdParam() id: string,
+    @Body() changes: UpdateMenuOptionDto,
+  ): Promise<MenuOption> {
     return caller.write((scope) => this.options.update(scope, id, changes));
   }
 

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { CreateMenuOption, MenuOption, UpdateMenuOption } from '@coffee-cart/core/contracts/menu';
+import type {
+  CreateMenuOption,
+  MenuOption,
+  UpdateMenuOption,
+} from '@coffee-cart/core/contracts/menu';
 import { optionSources, sourceId } from '@coffee-cart/core/costing';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
@@ -7,17 +11,26 @@ import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { one } from '../database/records';
 import { nameSources, RecipeBookService } from './recipe-book.service';
-import { refuseIfStale, resolveLines, resolveSource, revised } from './recipe-input';
+import {
+  refuseIfStale,
+  resolveLines,
+  resolveSource,
+  revised,
+} from './recipe-input';
 import { menuOptions } from './recipes.schema';
 import { readOptions, writeOption } from './stored-options';
 
 function check({ swap, lines }: MenuOption): void {
   if (!swap) return;
   if (lines.length > 0) {
-    throw new InvalidError({ lines: 'An option is a swap or an add-on: a swap has no lines.' });
+    throw new InvalidError({
+      lines: 'An option is a swap or an add-on: a swap has no lines.',
+    });
   }
   if (sourceId(swap.from) === sourceId(swap.to)) {
-    throw new InvalidError({ 'swap.to': 'Choose something other than what it replaces.' });
+    throw new InvalidError({
+      'swap.to': 'Choose something other than what it replaces.',
+    });
   }
 }
 
@@ -33,17 +46,30 @@ export class MenuOptionsService {
   }
 
   get(scope: Scope, id: string): Promise<MenuOption> {
-    const found = this.all(scope).then((options) => options.filter((option) => option.id === id));
+    const found = this.all(scope).then((options) =>
+      options.filter((option) => option.id === id),
+    );
     return one(found, 'option');
   }
 
   async create(scope: Scope, input: CreateMenuOption): Promise<MenuOption> {
     await this.book.takeTurn(scope);
-    const blank = { id: randomUUID(), name: '', upcharge: '0', swap: null, lines: [], version: 0 };
+    const blank = {
+      id: randomUUID(),
+      name: '',
+      upcharge: '0',
+      swap: null,
+      lines: [],
+      version: 0,
+    };
     return this.save(scope, blank, input);
   }
 
-  async update(scope: Scope, id: string, changes: UpdateMenuOption): Promise<MenuOption> {
+  async update(
+    scope: Scope,
+    id: string,
+    changes: UpdateMenuOption,
+  ): Promise<MenuOption> {
     await this.book.takeTurn(scope);
     const current = await this.get(scope, id);
     refuseIfStale(current, changes);
@@ -53,11 +79,21 @@ export class MenuOptionsService {
   /** The drinks that offered it stop offering it. */
   async remove(scope: Scope, id: string): Promise<void> {
     await this.book.takeTurn(scope);
-    await one(scope.tx.delete(menuOptions).where(eq(menuOptions.id, id)).returning(), 'option');
+    await one(
+      scope.tx.delete(menuOptions).where(eq(menuOptions.id, id)).returning(),
+      'option',
+    );
   }
 
-  private async save(scope: Scope, current: MenuOption, { swap, lines, ...fields }: UpdateMenuOption): Promise<MenuOption> {
-    const { coster } = await this.book.pantry(scope, [...(lines ?? []), ...(swap ? [swap.from, swap.to] : [])]);
+  private async save(
+    scope: Scope,
+    current: MenuOption,
+    { swap, lines, ...fields }: UpdateMenuOption,
+  ): Promise<MenuOption> {
+    const { coster } = await this.book.pantry(scope, [
+      ...(lines ?? []),
+      ...(swap ? [swap.from, swap.to] : []),
+    ]);
     const option = revised(current, {
       ...fields,
       lines: lines && resolveLines(lines, coster, 'lines'),

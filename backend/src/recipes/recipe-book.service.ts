@@ -1,6 +1,11 @@
 import type { Pricing } from '@coffee-cart/core/contracts/account';
 import type { Ingredient } from '@coffee-cart/core/contracts/inventory';
-import type { Batch, MenuOption, NamedSource, Source } from '@coffee-cart/core/contracts/menu';
+import type {
+  Batch,
+  MenuOption,
+  NamedSource,
+  Source,
+} from '@coffee-cart/core/contracts/menu';
 import { Coster, itemIdsIn, optionSources } from '@coffee-cart/core/costing';
 import { Injectable } from '@nestjs/common';
 import { ForbiddenError } from '../common/errors';
@@ -32,7 +37,10 @@ export const linesOfDrinks = (drinks: readonly StoredDrink[]): NamedSource[] =>
   drinks.flatMap(({ sizes }) => sizes.flatMap(({ lines }) => lines));
 
 /** Fills in the names that are left empty when lines are read. */
-export function nameSources(sources: readonly NamedSource[], coster: Coster): void {
+export function nameSources(
+  sources: readonly NamedSource[],
+  coster: Coster,
+): void {
   for (const source of sources) source.name = coster.find(source)?.name ?? '';
 }
 
@@ -47,11 +55,22 @@ export class RecipeBookService {
   }
 
   /** Every batch, and at least the ingredients that the sources come down to. */
-  async pantry(scope: Scope, sources: readonly Source[], known?: Batch[]): Promise<StoredPantry> {
+  async pantry(
+    scope: Scope,
+    sources: readonly Source[],
+    known?: Batch[],
+  ): Promise<StoredPantry> {
     const batches = known ?? (await readBatches(scope.tx));
     const ids = [...itemIdsIn(sources, batches)];
-    const ingredients = await this.inventory.ingredients(scope, ids.length > FEW_INGREDIENTS ? undefined : ids);
-    return { ingredients, batches, coster: new Coster({ ingredients, batches }) };
+    const ingredients = await this.inventory.ingredients(
+      scope,
+      ids.length > FEW_INGREDIENTS ? undefined : ids,
+    );
+    return {
+      ingredients,
+      batches,
+      coster: new Coster({ ingredients, batches }),
+    };
   }
 
   async recipes({ tx }: Scope): Promise<StoredRecipes> {
@@ -70,7 +89,10 @@ export class RecipeBookService {
     const ingredients = await this.inventory.ingredients(scope);
     const coster = new Coster({ ingredients, batches });
     nameSources(linesOfDrinks(drinks), coster);
-    nameSources(batches.flatMap(({ lines }) => lines), coster);
+    nameSources(
+      batches.flatMap(({ lines }) => lines),
+      coster,
+    );
     nameSources(options.flatMap(optionSources), coster);
     return { drinks, batches, options, ingredients, coster, pricing };
   }

@@ -1,5 +1,10 @@
 import type { NamedSource, Source } from '@coffee-cart/core/contracts/menu';
-import { lostUnits, recipesMeasuring, usesOf, type Measurable } from '@coffee-cart/core/costing';
+import {
+  lostUnits,
+  recipesMeasuring,
+  usesOf,
+  type Measurable,
+} from '@coffee-cart/core/costing';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Scope } from '../common/scope';
 import { InventoryService } from '../inventory/inventory.service';
@@ -8,7 +13,9 @@ import { BreaksRecipesError, InUseError } from './recipes.errors';
 
 /** An archived recipe is out of sight, so a refusal says where to look. */
 function labelled<T extends { name: string; archived: boolean }>(recipe: T): T {
-  return recipe.archived ? { ...recipe, name: `${recipe.name} (archived)` } : recipe;
+  return recipe.archived
+    ? { ...recipe, name: `${recipe.name} (archived)` }
+    : recipe;
 }
 
 /** Protects recipes from changes to the items and batches that they use. */
@@ -21,9 +28,15 @@ export class RecipeUsesService implements OnModuleInit {
 
   onModuleInit(): void {
     this.inventory.registerGuard({
-      beforeDelete: (scope, { id, name }) => this.refuseDeleting(scope, { inventoryItemId: id, name }),
+      beforeDelete: (scope, { id, name }) =>
+        this.refuseDeleting(scope, { inventoryItemId: id, name }),
       beforeMeasureChange: (scope, before, after) =>
-        this.refuseBreaking(scope, { inventoryItemId: before.id }, before, after),
+        this.refuseBreaking(
+          scope,
+          { inventoryItemId: before.id },
+          before,
+          after,
+        ),
     });
   }
 
@@ -32,11 +45,20 @@ export class RecipeUsesService implements OnModuleInit {
       .filter(({ through }) => through === null)
       .map(({ name }) => name);
     if (names.length > 0) {
-      throw new InUseError(source.batchId ? 'batch' : 'item', source.name, names);
+      throw new InUseError(
+        source.batchId ? 'batch' : 'item',
+        source.name,
+        names,
+      );
     }
   }
 
-  async refuseBreaking(scope: Scope, source: Source, before: Measurable, after: Measurable): Promise<void> {
+  async refuseBreaking(
+    scope: Scope,
+    source: Source,
+    before: Measurable,
+    after: Measurable,
+  ): Promise<void> {
     const lost = lostUnits(before, after);
     if (lost.length === 0) return;
     const names = recipesMeasuring(source, lost, await this.recipes(scope));
@@ -46,6 +68,10 @@ export class RecipeUsesService implements OnModuleInit {
   private async recipes(scope: Scope): Promise<StoredRecipes> {
     await this.book.takeTurn(scope);
     const { drinks, batches, options } = await this.book.recipes(scope);
-    return { drinks: drinks.map(labelled), batches: batches.map(labelled), options };
+    return {
+      drinks: drinks.map(labelled),
+      batches: batches.map(labelled),
+      options,
+    };
   }
 }

@@ -34,6 +34,8 @@ export class LoopError extends AppError {
 export class UnknownSourceError extends AppError {
   constructor(path: string) {
     const message = 'That item or batch does not exist.';
-    super(404, 'not_found', `${path}: ${message}`, { fields: { [path]: message } });
+    super(404, 'not_found', `${path}: ${message}`, {
+      fields: { [path]: message },
+    });
   }
 }

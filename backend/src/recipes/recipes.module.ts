@@ -13,7 +13,19 @@ import { RecipeUsesService } from './recipe-uses.service';
 @Module({
   imports: [InventoryModule],
   controllers: [MenuItemsController, BatchesController, MenuOptionsController],
-  providers: [BatchesService, MenuCostsService, MenuItemsService, MenuOptionsService, RecipeBookService, RecipeUsesService],
-  exports: [BatchesService, MenuCostsService, MenuItemsService, RecipeBookService],
+  providers: [
+    BatchesService,
+    MenuCostsService,
+    MenuItemsService,
+    MenuOptionsService,
+    RecipeBookService,
+    RecipeUsesService,
+  ],
+  exports: [
+    BatchesService,
+    MenuCostsService,
+    MenuItemsService,
+    RecipeBookService,
+  ],
 })
 export class RecipesModule {}

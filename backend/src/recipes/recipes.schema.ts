@@ -1,9 +1,24 @@
 import type { UnitSize } from '@coffee-cart/core/units';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { decimal } from '../database/columns';
 import { policies } from '../database/policies';
-import { belongsTo, businessColumn, recordColumns, recordKey } from '../database/tables';
+import {
+  belongsTo,
+  businessColumn,
+  recordColumns,
+  recordKey,
+} from '../database/tables';
 import { inventoryItems } from '../inventory/inventory.schema';
 
 // No cost is stored: it is worked out from the owner-only prices on each read.
@@ -32,7 +47,9 @@ export const menuSizes = pgTable(
     price: decimal().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.businessId, table.menuItemId, table.position] }),
+    primaryKey({
+      columns: [table.businessId, table.menuItemId, table.position],
+    }),
     belongsTo(table, table.menuItemId, menuItems).onDelete('cascade'),
     check('price', sql`price >= 0`),
     ...readByStaff(),
@@ -67,7 +84,11 @@ export const batches = pgTable(
     archived: boolean().notNull(),
     version: integer().notNull(),
   },
-  (table) => [recordKey(table), check('yield', sql`yield_quantity > 0`), ...readByStaff()],
+  (table) => [
+    recordKey(table),
+    check('yield', sql`yield_quantity > 0`),
+    ...readByStaff(),
+  ],
 );
 
 /** A swap has one `from` and one `to`; an add-on has neither, and has lines. */
@@ -105,7 +126,9 @@ export const offeredOptions = pgTable(
     optionId: uuid().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.businessId, table.menuItemId, table.optionId] }),
+    primaryKey({
+      columns: [table.businessId, table.menuItemId, table.optionId],
+    }),
     belongsTo(table, table.menuItemId, menuItems).onDelete('cascade'),
     belongsTo(table, table.optionId, menuOptions).onDelete('cascade'),
     ...readByStaff(),
@@ -137,7 +160,10 @@ export const recipeLines = pgTable(
     index().on(table.businessId, table.menuItemId),
     index().on(table.businessId, table.parentBatchId),
     index().on(table.businessId, table.optionId),
-    check('one_recipe', sql`num_nonnulls(menu_item_id, parent_batch_id, option_id) = 1`),
+    check(
+      'one_recipe',
+      sql`num_nonnulls(menu_item_id, parent_batch_id, option_id) = 1`,
+    ),
     check('one_source', sql`num_nonnulls(inventory_item_id, batch_id) = 1`),
     check('quantity', sql`quantity > 0`),
     ...readByStaff(),

@@ -9,14 +9,24 @@ const { businessId, ...columns } = getTableColumns(batches);
 
 /** Always all of them: any batch may be inside any other. */
 export async function readBatches(tx: Db): Promise<Batch[]> {
-  const rows = await tx.select(columns).from(batches).orderBy(sql`lower(name)`, batches.id);
+  const rows = await tx
+    .select(columns)
+    .from(batches)
+    .orderBy(sql`lower(name)`, batches.id);
   if (rows.length === 0) return [];
   const lines = await readLines(tx, 'parentBatchId');
   return rows.map((row) => ({ ...row, lines: lines.get(row.id)?.[0] ?? [] }));
 }
 
-export async function writeBatches(tx: Db, changed: readonly Batch[]): Promise<void> {
+export async function writeBatches(
+  tx: Db,
+  changed: readonly Batch[],
+): Promise<void> {
   const rows = changed.map(({ lines, ...row }) => row);
   await insertRows(tx, batches, rows, { replace: true });
-  await replaceLines(tx, 'parentBatchId', new Map(changed.map(({ id, lines }) => [id, [lines]])));
+  await replaceLines(
+    tx,
+    'parentBatchId',
+    new Map(changed.map(({ id, lines }) => [id, [lines]])),
+  );
 }

@@ -3,18 +3,28 @@ import type { Decimal } from '@coffee-cart/core/numbers';
 import { sql } from 'drizzle-orm';
 import { among, insertRows } from '../database/bulk';
 import { rowsOf, type Db } from '../database/database';
-import { menuItems, menuSizes, menuTargets, offeredOptions } from './recipes.schema';
+import {
+  menuItems,
+  menuSizes,
+  menuTargets,
+  offeredOptions,
+} from './recipes.schema';
 import { readLines, replaceLines } from './stored-lines';
 
 /** A drink as it is kept: no figures, and nothing repeated. */
-export interface StoredDrink
-  extends Pick<MenuItem, 'id' | 'name' | 'category' | 'method' | 'archived' | 'version' | 'optionIds'> {
+export interface StoredDrink extends Pick<
+  MenuItem,
+  'id' | 'name' | 'category' | 'method' | 'archived' | 'version' | 'optionIds'
+> {
   sizes: { name: string; price: Decimal; lines: RecipeLine[] }[];
   targetMarginPercent: Decimal | null;
 }
 
 /** In alphabetical order; every drink without `ids`. */
-export async function readDrinks(tx: Db, ids?: readonly string[]): Promise<StoredDrink[]> {
+export async function readDrinks(
+  tx: Db,
+  ids?: readonly string[],
+): Promise<StoredDrink[]> {
   const [found] = await rowsOf<{ drinks: StoredDrink[] | null }>(
     tx,
     sql`select json_agg(drink order by lower(name), id) as drinks from (
@@ -39,8 +49,13 @@ export async function readDrinks(tx: Db, ids?: readonly string[]): Promise<Store
 }
 
 /** Creates or overwrites whole drinks, in a fixed number of statements. */
-export async function writeDrinks(tx: Db, drinks: readonly StoredDrink[]): Promise<void> {
-  const rows = drinks.map(({ sizes, optionIds, targetMarginPercent, ...row }) => row);
+export async function writeDrinks(
+  tx: Db,
+  drinks: readonly StoredDrink[],
+): Promise<void> {
+  const rows = drinks.map(
+    ({ sizes, optionIds, targetMarginPercent, ...row }) => row,
+  );
   await insertRows(tx, menuItems, rows, { replace: true });
 
   const ids = drinks.map(({ id }) => id);
@@ -51,14 +66,21 @@ export async function writeDrinks(tx: Db, drinks: readonly StoredDrink[]): Promi
     tx,
     menuSizes,
     drinks.flatMap(({ id, sizes }) =>
-      sizes.map(({ name, price }, position) => ({ menuItemId: id, position, name, price })),
+      sizes.map(({ name, price }, position) => ({
+        menuItemId: id,
+        position,
+        name,
+        price,
+      })),
     ),
   );
   await insertRows(
     tx,
     menuTargets,
     drinks.flatMap(({ id, targetMarginPercent }) =>
-      targetMarginPercent === null ? [] : { menuItemId: id, targetMarginPercent },
+      targetMarginPercent === null
+        ? []
+        : { menuItemId: id, targetMarginPercent },
     ),
   );
   await insertRows(
@@ -71,6 +93,8 @@ export async function writeDrinks(tx: Db, drinks: readonly StoredDrink[]): Promi
   await replaceLines(
     tx,
     'menuItemId',
-    new Map(drinks.map(({ id, sizes }) => [id, sizes.map(({ lines }) => lines)])),
+    new Map(
+      drinks.map(({ id, sizes }) => [id, sizes.map(({ lines }) => lines)]),
+    ),
   );
 }

@@ -11,7 +11,15 @@ type Parent = 'menuItemId' | 'parentBatchId' | 'optionId';
 /** Each recipe's lines by size. A batch or an add-on has one size. */
 export type LinesByRecipe<L> = Map<string, L[][]>;
 
-type Row = [parent: string, size: string, position: string, itemId: string, batchId: string, quantity: string, unit: string];
+type Row = [
+  parent: string,
+  size: string,
+  position: string,
+  itemId: string,
+  batchId: string,
+  quantity: string,
+  unit: string,
+];
 
 /** The lines come unnamed; `nameSources` fills the names in. */
 export async function readLines(
@@ -32,7 +40,8 @@ export async function readLines(
   );
   const recipes: LinesByRecipe<RecipeLine> = new Map();
   for (const row of packed?.text?.split('\n') ?? []) {
-    const [id, size, position, inventoryItemId, batchId, quantity, unit] = row.split('\t') as Row;
+    const [id, size, position, inventoryItemId, batchId, quantity, unit] =
+      row.split('\t') as Row;
     const sizes = recipes.get(id) ?? [];
     recipes.set(id, sizes);
     (sizes[Number(size)] ??= [])[Number(position)] = inventoryItemId
@@ -48,7 +57,9 @@ export async function replaceLines(
   recipes: LinesByRecipe<Line>,
 ): Promise<void> {
   if (recipes.size === 0) return;
-  await tx.delete(recipeLines).where(among(recipeLines[parent], [...recipes.keys()]));
+  await tx
+    .delete(recipeLines)
+    .where(among(recipeLines[parent], [...recipes.keys()]));
   const rows = [...recipes].flatMap(([id, sizes]) =>
     sizes.flatMap((lines, size) =>
       lines.map((line, position) => ({

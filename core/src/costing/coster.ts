@@ -26,8 +26,13 @@ export interface Measurable extends Measures {
   unit: Unit;
 }
 
-export function measuresOf({ name, yieldUnit, densityGPerMl, unitSizes }: BatchRecipe): Measurable {
- return { name, unit: yieldUnit, densityGPerMl, unitSizes };
+export function measuresOf({
+  name,
+  yieldUnit,
+  densityGPerMl,
+  unitSizes,
+}: BatchRecipe): Measurable {
+  return { name, unit: yieldUnit, densityGPerMl, unitSizes };
 }
 
 const NO_PROBLEMS: readonly CostProblem[] = [];

@@ -409,7 +409,11 @@ describe('when prices move', () => {
     expect(lostUnits(beans, { ...beans, unit: 'kg' })).toEqual([]);
     const lost = lostUnits(beans, { ...beans, unit: 'each' });
     expect(lost).toEqual(['g', 'kg', 'oz', 'lb']);
-    expect(recipesMeasuring({ inventoryItemId: 'Beans' }, lost, menu)).toEqual(['Latte', 'Retired', 'Shot']);
+    expect(recipesMeasuring({ inventoryItemId: 'Beans' }, lost, menu)).toEqual([
+      'Latte',
+      'Retired',
+      'Shot',
+    ]);
   });
 
   it("charts today's recipe at past prices", () => {

@@ -65,7 +65,9 @@ export const STANDING_LABELS: Record<Standing, string> = {
 };
 
 /** Several sizes need names that differ. Keyed by the field's path. */
-export function sizeNameProblems(sizes: readonly { name?: string }[]): Record<string, string> {
+export function sizeNameProblems(
+  sizes: readonly { name?: string }[],
+): Record<string, string> {
   const problems: Record<string, string> = {};
   const names = sizes.map(({ name = '' }) => fold(name));
   names.forEach((name, index) => {

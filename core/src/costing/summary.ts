@@ -20,12 +20,19 @@ export function summarizeMenu(
 
   for (const drink of onMenu) {
     const pricing = pricingFor(drink, businessPricing);
-    const sizes = drink.sizes.map((size) => figuresOf(sizeCost(drink, size, coster).total, size.price, pricing));
-    if (sizes.some(({ standing }) => standing === 'incomplete')) incompleteCount++;
+    const sizes = drink.sizes.map((size) =>
+      figuresOf(sizeCost(drink, size, coster).total, size.price, pricing),
+    );
+    if (sizes.some(({ standing }) => standing === 'incomplete'))
+      incompleteCount++;
     const [margin] = sizes
-      .flatMap(({ standing, marginPercent }) => (standing === 'below_target' && marginPercent) || [])
+      .flatMap(
+        ({ standing, marginPercent }) =>
+          (standing === 'below_target' && marginPercent) || [],
+      )
       .sort((a, b) => a.compare(b));
-    if (margin) below.push({ drink, margin, target: pricing.targetMarginPercent });
+    if (margin)
+      below.push({ drink, margin, target: pricing.targetMarginPercent });
   }
 
   return {

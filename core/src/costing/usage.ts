@@ -11,7 +11,6 @@ import {
 import type { Measurable } from './coster';
 import { walkBatches } from './nesting';
 
-
 export interface Use {
   kind: 'drink' | 'batch' | 'option';
   id: string;
@@ -20,7 +19,13 @@ export interface Use {
   through: string | null;
 }
 
-export function optionSources<S extends Source>({ swap, lines }: { swap: Swap<S> | null; lines: readonly S[] }): readonly S[] {
+export function optionSources<S extends Source>({
+  swap,
+  lines,
+}: {
+  swap: Swap<S> | null;
+  lines: readonly S[];
+}): readonly S[] {
   return swap ? [swap.from, swap.to] : lines;
 }
 
@@ -102,17 +107,22 @@ export function recipesMeasuring(
   { drinks, batches, options }: Recipes,
 ): string[] {
   const measures = (lines: readonly Line[], what = source): boolean =>
-    lines.some((line) => sourceId(line) === sourceId(what) && units.includes(line.unit));
+    lines.some(
+      (line) => sourceId(line) === sourceId(what) && units.includes(line.unit),
+    );
   const isSwappedIn = ({ id, swap }: OptionRecipe): boolean =>
     swap !== null &&
     sourceId(swap.to) === sourceId(source) &&
     drinks.some(
       ({ optionIds, sizes }) =>
-        optionIds.includes(id) && sizes.some(({ lines }) => measures(lines, swap.from)),
+        optionIds.includes(id) &&
+        sizes.some(({ lines }) => measures(lines, swap.from)),
     );
   return [
     ...drinks.filter(({ sizes }) => sizes.some(({ lines }) => measures(lines))),
     ...batches.filter(({ lines }) => measures(lines)),
-    ...options.filter((option) => measures(option.lines) || isSwappedIn(option)),
+    ...options.filter(
+      (option) => measures(option.lines) || isSwappedIn(option),
+    ),
   ].map(({ name }) => name);
 }

@@ -1,16 +1,42 @@
 import { MOST_UNIT_SIZES } from '@coffee-cart/core/contracts/inventory';
 import {
   MENU_LIMITS,
-  type CreateBatch, type CreateMenuItem, type CreateMenuOption, type LineInput, type SizeInput, type Source, type Swap, type TrialPrice, type UpdateBatch, type UpdateMenuItem, type UpdateMenuOption, type WhatIf,
+  type CreateBatch,
+  type CreateMenuItem,
+  type CreateMenuOption,
+  type LineInput,
+  type SizeInput,
+  type Source,
+  type Swap,
+  type TrialPrice,
+  type UpdateBatch,
+  type UpdateMenuItem,
+  type UpdateMenuOption,
+  type WhatIf,
 } from '@coffee-cart/core/contracts/menu';
 import { PageQuery } from '../../common/dto';
-import { Amount, ChangesTo, Flag, Id, Integer, Line, Nested, Prose } from '../../common/fields';
-import { Density, PackDto, UnitName, UnitSizeDto } from '../../inventory/dto/measures.dto';
+import {
+  Amount,
+  ChangesTo,
+  Flag,
+  Id,
+  Integer,
+  Line,
+  Nested,
+  Prose,
+} from '../../common/fields';
+import {
+  Density,
+  PackDto,
+  UnitName,
+  UnitSizeDto,
+} from '../../inventory/dto/measures.dto';
 
 const optional = true;
 const nullable = true;
 
-const Version = (): PropertyDecorator => Integer({ optional, min: 1, max: 2 ** 31 - 1 });
+const Version = (): PropertyDecorator =>
+  Integer({ optional, min: 1, max: 2 ** 31 - 1 });
 
 class SourceDto implements Source {
   @Id({ nullable }) inventoryItemId?: string | null;
@@ -24,7 +50,8 @@ class LineDto extends SourceDto implements LineInput {
   @UnitName({ optional }) unit?: string;
 }
 
-const Lines = (): PropertyDecorator => Nested(LineDto, { optional, list: MENU_LIMITS.lines });
+const Lines = (): PropertyDecorator =>
+  Nested(LineDto, { optional, list: MENU_LIMITS.lines });
 
 class SizeDto implements SizeInput {
   @Line({ optional, blank: true }) name?: string;
@@ -40,10 +67,14 @@ export class CreateMenuItemDto implements CreateMenuItem {
   @Lines() lines?: LineDto[];
   @Nested(SizeDto, { optional, list: MENU_LIMITS.sizes }) sizes?: SizeDto[];
   @Id({ optional, list: MENU_LIMITS.options }) optionIds?: string[];
-  @Amount({ nullable, max: MENU_LIMITS.targetPercent }) targetMarginPercent?: string | null;
+  @Amount({ nullable, max: MENU_LIMITS.targetPercent }) targetMarginPercent?:
+    string | null;
 }
 
-export class UpdateMenuItemDto extends ChangesTo(CreateMenuItemDto) implements UpdateMenuItem {
+export class UpdateMenuItemDto
+  extends ChangesTo(CreateMenuItemDto)
+  implements UpdateMenuItem
+{
   @Flag({ optional }) archived?: boolean;
   @Version() version?: number;
 }
@@ -53,12 +84,16 @@ export class CreateBatchDto implements CreateBatch {
   @Amount({ optional, positive: true }) yieldQuantity?: string;
   @UnitName({ optional }) yieldUnit?: string;
   @Density() densityGPerMl?: string | null;
-  @Nested(UnitSizeDto, { optional, list: MOST_UNIT_SIZES }) unitSizes?: UnitSizeDto[];
+  @Nested(UnitSizeDto, { optional, list: MOST_UNIT_SIZES })
+  unitSizes?: UnitSizeDto[];
   @Prose({ optional }) method?: string;
   @Lines() lines?: LineDto[];
 }
 
-export class UpdateBatchDto extends ChangesTo(CreateBatchDto) implements UpdateBatch {
+export class UpdateBatchDto
+  extends ChangesTo(CreateBatchDto)
+  implements UpdateBatch
+{
   @Flag({ optional }) archived?: boolean;
   @Version() version?: number;
 }
@@ -75,7 +110,10 @@ export class CreateMenuOptionDto implements CreateMenuOption {
   @Lines() lines?: LineDto[];
 }
 
-export class UpdateMenuOptionDto extends ChangesTo(CreateMenuOptionDto) implements UpdateMenuOption {
+export class UpdateMenuOptionDto
+  extends ChangesTo(CreateMenuOptionDto)
+  implements UpdateMenuOption
+{
   @Version() version?: number;
 }
 
@@ -86,7 +124,8 @@ class TrialPriceDto implements TrialPrice {
 }
 
 export class WhatIfDto implements WhatIf {
-  @Nested(TrialPriceDto, { list: MENU_LIMITS.whatIfPrices }) prices!: TrialPriceDto[];
+  @Nested(TrialPriceDto, { list: MENU_LIMITS.whatIfPrices })
+  prices!: TrialPriceDto[];
 }
 
 export class RecipesQuery extends PageQuery {
