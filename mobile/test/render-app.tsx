@@ -2,7 +2,7 @@ import type { Business, Self } from '@coffee-cart/core/contracts/account';
 import type { Role } from '@coffee-cart/core/permissions';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   render,
   screen,
   waitFor,
@@ -21,6 +21,7 @@ import { dismissToast } from '../src/components/overlays/toast';
 import { navigationRef } from '../src/navigation/Workspace';
 import { checkConnection } from '../src/offline/connection';
 import { CannedServer, type Replies } from './canned-server';
+import { EMPTY_HOME } from './empty-home';
 
 export { noAnswer, page, refusal } from './canned-server';
 
@@ -58,8 +59,8 @@ interface Options {
   replies?: Replies;
 }
 
-function quit() {
-  cleanup();
+async function quit() {
+  await cleanupAsync();
   queryClient.clear();
   useSession.setState(useSession.getInitialState());
   useDialogs.setState([], true);
@@ -97,6 +98,7 @@ export async function renderApp(
   const server = new CannedServer({
     'GET /health': {},
     'GET /me': me,
+    'GET /home': EMPTY_HOME,
     ...replies,
   });
   await setServerUrl('http://cart.test');
@@ -117,7 +119,7 @@ export async function renderApp(
     goOnline: () => setReachable(true),
     /** Closes the app and opens it again, keeping only the device's storage. */
     restart: async (at = path) => {
-      quit();
+      await quit();
       await launch(at, true);
     },
     /** The screen on top: its `name` and `params`. */

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useMember } from '../auth/account';
 import { Boundary } from '../components/Boundary';
+import { useResumeUploads } from '../photos/uploads';
 import { screensFor } from './registry';
 import { isTab, TAB_NAMES, TABS } from './routes';
 import { TabBar } from './TabBar';
@@ -36,6 +37,7 @@ function BottomSlots(): ReactElement {
 }
 
 export function Navigator(): ReactElement {
+  useResumeUploads();
   const screens = screensFor(useMember().role).filter(
     ({ name }) => !isTab(name),
   );

@@ -7,7 +7,6 @@ import { useState, type ReactElement } from 'react';
 import { useBusiness, useIsOwner, useMember } from '../../auth/account';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
@@ -17,6 +16,7 @@ import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/use-nav';
 import { useWaiting } from '../../offline/outbox';
 import { WaitingSheet } from '../../offline/WaitingSheet';
+import { RemindersRow } from '../../reminders/RemindersRow';
 import { SignOutButton } from './SignOutButton';
 
 export default function AccountScreen(): ReactElement {
@@ -51,7 +51,6 @@ export default function AccountScreen(): ReactElement {
           subtitle="Name and phone"
           onPress={() => open('Profile')}
         />
-        <Divider />
         <ListRow
           icon={CalendarClock}
           tone="orange"
@@ -59,7 +58,6 @@ export default function AccountScreen(): ReactElement {
           subtitle="When you can work each week"
           onPress={() => open('MyAvailability')}
         />
-        <Divider />
         <ListRow
           icon={CloudUpload}
           tone={waiting > 0 ? 'warning' : 'success'}
@@ -71,17 +69,15 @@ export default function AccountScreen(): ReactElement {
           }
           onPress={() => setListing(true)}
         />
+        <RemindersRow />
         {isOwner && (
-          <>
-            <Divider />
-            <ListRow
-              icon={Settings}
-              tone="muted"
-              title="Settings"
-              subtitle="Business profile and point of sale"
-              onPress={() => open('Settings')}
-            />
-          </>
+          <ListRow
+            icon={Settings}
+            tone="muted"
+            title="Settings"
+            subtitle="Business profile and point of sale"
+            onPress={() => open('Settings')}
+          />
         )}
       </Card>
       <SignOutButton />

@@ -4,7 +4,6 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useBusiness } from '../../auth/account';
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useNav } from '../../navigation/use-nav';
@@ -22,7 +21,6 @@ export default function SettingsScreen(): ReactElement {
           subtitle={`${name} · ${currency} · warns ${countOf(expiryWarnDays, 'day')} ahead`}
           onPress={() => open('BusinessProfile')}
         />
-        <Divider />
         <ListRow
           icon={Monitor}
           tone="success"

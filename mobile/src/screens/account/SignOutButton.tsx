@@ -7,17 +7,25 @@ import { confirm } from '../../components/overlays/dialog';
 import { showPath } from '../../device/links';
 import { useOnline } from '../../offline/connection';
 import { useWaiting } from '../../offline/outbox';
+import { useUploads } from '../../photos/uploads';
 
-function warningFor(waiting: number, online: boolean): string | null {
-  if (waiting > 0)
-    return `${countOf(waiting, 'change has', 'changes have')} not reached the server. Nobody will see ${waiting === 1 ? 'it' : 'them'} until you sign in on this device again.`;
-  return online
-    ? null
-    : 'You are offline, and signing in again needs a connection.';
+function useSignOutWarning(): string {
+  const changes = useWaiting().length;
+  const photos = useUploads().length;
+  const online = useOnline();
+  return [
+    changes > 0 &&
+      `${countOf(changes, 'change has', 'changes have')} not reached the server, and will wait until you sign in on this device again.`,
+    photos > 0 &&
+      `${countOf(photos, 'photo has', 'photos have')} not been uploaded, and will be lost.`,
+    !online && 'Signing in again needs a connection.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function SignOutButton(): ReactElement {
-  const warning = warningFor(useWaiting().length, useOnline());
+  const warning = useSignOutWarning();
   const [leaving, setLeaving] = useState(false);
   async function leave(): Promise<void> {
     if (
