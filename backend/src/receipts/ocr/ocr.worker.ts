@@ -5,8 +5,13 @@ import { readPage } from './read-page';
 
 const models = loadModels();
 
-// A failure ends the process, which the server takes as a failed reading.
 process.on('message', async ({ photo, ...hints }: ReadRequest) => {
   process.send?.(parseReceipt(await readPage(await models, photo), hints));
 });
 process.on('disconnect', () => process.exit());
+
+// After a failure the runtime cannot be trusted; the server starts another.
+process.on('unhandledRejection', (error) => {
+  console.error(`The receipt reader failed. ${error}`);
+  process.exit(1);
+});

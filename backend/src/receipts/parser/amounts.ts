@@ -22,7 +22,7 @@ const PATTERNS: Record<MoneyStyle, RegExp> = {
     'gi',
   ),
   whole: new RegExp(
-    String.raw`${SIGN}${START}(?<whole>[1-9]\d{0,2}(?:[,.] ?\d{3})+|[1-9]\d{2,5}(?=\D{0,3}$))${END}`,
+    String.raw`${SIGN}${START}(?<whole>[1-9]\d{0,2}(?:[,.] ?\d{3})+|[1-9]\d{2,5}(?=\D{0,3}$)|(?<=[$£€¥] ?)\d+)${END}`,
     'gi',
   ),
 };
@@ -89,6 +89,6 @@ export function moneyStyleOf(texts: string[]): MoneyStyle {
   const count = (pattern: RegExp): number =>
     texts.filter((text) => pattern.test(text)).length;
   const decimals = count(/\d ?[.,] ?\d\d(?![\d.,])/);
-  const grouped = count(/\d[.,]\d{3}\D{0,2}$|¥ ?\d/);
+  const grouped = count(/\d[.,]\d{3}\D{0,2}$|[$£€¥] ?\d+$/);
   return grouped > Math.max(decimals, 1) ? 'whole' : 'decimal';
 }

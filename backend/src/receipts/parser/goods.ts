@@ -12,7 +12,7 @@ export interface Good {
 
 /** Words that go with figures and name nothing. */
 const MEASURE_WORDS =
-  /\b(each|[1l]itres?|liters?|per|for|net|qty|pcs?|lbs?|stk|eur|usd|gbp|sale|units?|tare|ctn|case)\b/gi;
+  /\b(each|[1l]itres?|liters?|per|for|net|qty|pcs?|lbs?|stk|eur|usd|gbp|sale|units?|tare|ctn|case|pkt|nos)\b/gi;
 
 export function hasName(text: string): boolean {
   return /[a-z]{3}/i.test(text.replace(MEASURE_WORDS, ''));
@@ -31,7 +31,7 @@ export function explains(
   return findProduct(detail.text, entry.amount.cents);
 }
 
-/** Takes out the item code, the figures and the marks between them. */
+/** Takes out the figures, item code, marks and tax letters, and mends a 0 read for an O. */
 function describe(text: string, quantity: Quantity | undefined): string {
   let name = ` ${text} `;
   for (const figure of quantity?.printed ?? []) {
@@ -45,12 +45,16 @@ function describe(text: string, quantity: Quantity | undefined): string {
     );
   }
   return name
-    .replace(/\d{8,}(?: ?[A-Z]{1,2}\b)?|^\s*(?:[A-Z] +)?\d{4,}\b/g, ' ')
+    .replace(/\d{6,}(?: ?[A-Z]{1,2}\b)?|^\s*(?:[A-Z] +)?\d{4,}\b/g, ' ')
     .replace(
       /\([\s@$£€]*\)|\s(?:[@$£€]+|\/ ?(?:lb|kg|ea))(?=\s)|\s[x×]\s*$/gi,
       ' ',
     )
-    .replace(/(?<=[A-Z]{2})0|0(?=[A-Z]{2}|Z\b|[a-z]{3})/g, 'O')
+    .replace(/(?<=\S) {2,}(?:[A-Z]{1,2}|\d+\.\d\d)\s*$/, '')
+    .replace(
+      /(?<=[A-Z]{2})0(?!\d)|(?<!\d)0(?=[A-Z]{2}|[a-z]{3})|0(?=Z\b)/g,
+      'O',
+    )
     .replace(/\s+/g, ' ')
     .replace(/^[\s*:>.-]+|[\s*:.-]+$/g, '');
 }

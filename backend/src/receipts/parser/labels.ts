@@ -48,7 +48,7 @@ const LABELS: [Label, RegExp][] = [
     'subtotal',
     words(
       `${blurred('sub')}[ .-]*(${blurred('tot')}|ttl)`,
-      String.raw`ubtotal|sous.?total|zwischensumme|^\W*(amount|taxable|merchandise|goods)[\W\d]*$`,
+      String.raw`ubtotal|sous.?total|zwischensumme|^\W*(amount|taxable|merchandise|goods|net ?sales)[\W\d]*$`,
     ),
   ],
   [
