@@ -12,6 +12,8 @@ CREATE TYPE "public"."member_role" AS ENUM('owner', 'employee');--> statement-br
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
 CREATE TYPE "public"."photo_owner_type" AS ENUM('equipment', 'inventory', 'document', 'receipt', 'maintenance', 'fault');--> statement-breakpoint
 CREATE TYPE "public"."pos_region" AS ENUM('sandbox', 'na', 'eu', 'latam');--> statement-breakpoint
+CREATE TYPE "public"."equipment_use" AS ENUM('purchase', 'part');--> statement-breakpoint
+CREATE TYPE "public"."extract_status" AS ENUM('pending', 'done', 'failed');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
@@ -424,9 +426,41 @@ CREATE TABLE "pos_links" (
 );
 --> statement-breakpoint
 ALTER TABLE "pos_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "receipt_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"receipt_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"description" text NOT NULL,
+	"qty" numeric NOT NULL,
+	"unit_price" numeric NOT NULL,
+	"line_total" numeric NOT NULL,
+	CONSTRAINT "receipt_lines_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "receipt_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "receipt_links" (
+	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"line_id" uuid PRIMARY KEY NOT NULL,
+	"inventory_item_id" uuid,
+	"pack_quantity" numeric,
+	"pack_unit" text,
+	"equipment_id" uuid,
+	"equipment_use" "equipment_use"
+);
+--> statement-breakpoint
+ALTER TABLE "receipt_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "receipts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid DEFAULT current_business_id() NOT NULL,
+	"vendor_id" uuid,
+	"date" date NOT NULL,
+	"subtotal" numeric,
+	"tax" numeric,
+	"total" numeric,
+	"extract_status" "extract_status" DEFAULT 'pending' NOT NULL,
+	"apply_to_stock" boolean DEFAULT false NOT NULL,
+	"saved_at" timestamp(3) with time zone,
 	CONSTRAINT "receipts_businessId_id_unique" UNIQUE("business_id","id")
 );
 --> statement-breakpoint
@@ -601,7 +635,14 @@ ALTER TABLE "photos" ADD CONSTRAINT "receipt_id_fk" FOREIGN KEY ("business_id","
 ALTER TABLE "photos" ADD CONSTRAINT "maintenance_id_fk" FOREIGN KEY ("business_id","maintenance_id") REFERENCES "public"."maintenance_logs"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "fault_id_fk" FOREIGN KEY ("business_id","fault_id") REFERENCES "public"."faults"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pos_links" ADD CONSTRAINT "pos_links_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_id_fk" FOREIGN KEY ("business_id","receipt_id") REFERENCES "public"."receipts"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_links" ADD CONSTRAINT "receipt_links_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_links" ADD CONSTRAINT "line_id_fk" FOREIGN KEY ("business_id","line_id") REFERENCES "public"."receipt_lines"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_links" ADD CONSTRAINT "inventory_item_id_fk" FOREIGN KEY ("business_id","inventory_item_id") REFERENCES "public"."inventory_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_links" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "vendor_id_fk" FOREIGN KEY ("business_id","vendor_id") REFERENCES "public"."vendors"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "batches" ADD CONSTRAINT "batches_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "menu_options" ADD CONSTRAINT "menu_options_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -641,6 +682,10 @@ CREATE INDEX "stock_movements_receipt_id_index" ON "stock_movements" USING btree
 CREATE INDEX "availability_business_id_member_id_index" ON "availability" USING btree ("business_id","member_id");--> statement-breakpoint
 CREATE INDEX "notes_business_id_created_at_index" ON "notes" USING btree ("business_id","created_at");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_sort_order_index" ON "photos" USING btree ("owner_id","sort_order");--> statement-breakpoint
+CREATE INDEX "receipt_lines_receipt_id_position_index" ON "receipt_lines" USING btree ("receipt_id","position");--> statement-breakpoint
+CREATE INDEX "receipt_links_inventory_item_id_index" ON "receipt_links" USING btree ("inventory_item_id");--> statement-breakpoint
+CREATE INDEX "receipt_links_equipment_id_index" ON "receipt_links" USING btree ("equipment_id");--> statement-breakpoint
+CREATE INDEX "receipts_business_id_date_id_index" ON "receipts" USING btree ("business_id","date","id");--> statement-breakpoint
 CREATE INDEX "recipe_lines_business_id_menu_item_id_index" ON "recipe_lines" USING btree ("business_id","menu_item_id");--> statement-breakpoint
 CREATE INDEX "recipe_lines_business_id_parent_batch_id_index" ON "recipe_lines" USING btree ("business_id","parent_batch_id");--> statement-breakpoint
 CREATE INDEX "recipe_lines_business_id_option_id_index" ON "recipe_lines" USING btree ("business_id","option_id");--> statement-breakpoint
@@ -763,6 +808,14 @@ CREATE POLICY "reads" ON "pos_links" AS PERMISSIVE FOR SELECT TO "coffee_cart_me
 CREATE POLICY "inserts" ON "pos_links" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "pos_links" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "pos_links" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "receipt_lines" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "receipt_lines" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "receipt_lines" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "receipt_lines" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "reads" ON "receipt_links" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "inserts" ON "receipt_links" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "updates" ON "receipt_links" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
+CREATE POLICY "deletes" ON "receipt_links" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "receipts" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "inserts" ON "receipts" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "receipts" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
