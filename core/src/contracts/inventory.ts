@@ -5,6 +5,8 @@ import type { Queued } from './common';
 
 export const MOST_UNIT_SIZES = 20;
 export const UNIT_NAME_LENGTH = 30;
+/** In g/ml. Nothing is denser. */
+export const MOST_DENSITY = '25';
 
 /** A price as it is paid: 5 lb for 62.50. */
 export interface Pack {

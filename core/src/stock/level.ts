@@ -1,5 +1,6 @@
-import type { InventoryItem } from '../contracts/inventory';
+import type { AdjustStock, InventoryItem } from '../contracts/inventory';
 import { exact, toDecimal, type Decimal } from '../numbers';
+import { conversion } from '../units';
 
 export type StockState = 'ok' | 'low' | 'out';
 
@@ -19,4 +20,17 @@ export function stockState(level: Level): StockState {
 export function afterAdjusting(quantity: Decimal, delta: Decimal): Decimal {
   const total = exact(quantity).add(delta);
   return total.lt(0) ? '0' : toDecimal(total);
+}
+
+/** What the server will make of adjustments that have yet to reach it. */
+export function withAdjustments(
+  item: InventoryItem,
+  adjustments: readonly AdjustStock[],
+): InventoryItem {
+  if (adjustments.length === 0) return item;
+  const quantity = adjustments.reduce((total, { delta, unit = item.unit }) => {
+    const { factor } = conversion(unit, item.unit, item);
+    return factor ? afterAdjusting(total, toDecimal(factor.mul(delta))) : total;
+  }, item.quantity);
+  return { ...item, quantity };
 }

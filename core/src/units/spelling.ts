@@ -2,31 +2,37 @@ import { exact, formatQuantity, type Decimal, type Exact } from '../numbers';
 import { fold } from '../text';
 import { STANDARD_UNITS, unitLabel, type Unit } from './catalog';
 
-const SPELLINGS: Record<Unit, string> = {
-  g: 'gr, gm, grm, gram, gramme',
-  kg: 'kilo, kilogram, kilogramme',
-  oz: 'ounce',
-  lb: 'pound',
-  ml: 'milliliter, millilitre, cc',
-  l: 'lt, ltr, liter, litre',
-  tsp: 'teaspoon',
-  tbsp: 'tbs, tablespoon',
-  fl_oz: 'floz, fluid oz, fluid ounce, fl ounce, us fl oz',
-  cup: 'us cup',
-  pt: 'pint, us pint',
-  qt: 'quart',
-  gal: 'gallon, us gal, us gallon',
-  imp_fl_oz: 'uk fl oz, imperial fl oz, imperial fluid ounce',
-  imp_pt: 'imp pint, uk pint, imperial pint',
-  imp_gal: 'imp gallon, uk gallon, imperial gallon',
-  each: 'ea, pc, pce, piece, unit, ct, count, item',
-};
+/** Each standard unit's full name, then its other spellings. */
+const SPELLINGS = new Map<Unit, string>([
+  ['g', 'gram, gramme, gr, gm, grm'],
+  ['kg', 'kilogram, kilogramme, kilo'],
+  ['oz', 'ounce'],
+  ['lb', 'pound'],
+  ['ml', 'millilitre, milliliter, cc'],
+  ['l', 'litre, liter, lt, ltr'],
+  ['tsp', 'teaspoon'],
+  ['tbsp', 'tablespoon, tbs'],
+  ['fl_oz', 'US fluid ounce, fluid ounce, fluid oz, fl ounce, us fl oz, floz'],
+  ['cup', 'US cup'],
+  ['pt', 'US pint, pint'],
+  ['qt', 'US quart, quart'],
+  ['gal', 'US gallon, gallon, us gal'],
+  ['imp_fl_oz', 'imperial fluid ounce, imperial fl oz, uk fl oz'],
+  ['imp_pt', 'imperial pint, imp pint, uk pint'],
+  ['imp_gal', 'imperial gallon, imp gallon, uk gallon'],
+  ['each', 'piece, pc, pce, ea, unit, ct, count, item'],
+]);
+
+/** `gram`, `US gallon`; nothing for an item's own unit. */
+export function unitName(unit: Unit): string | undefined {
+  return SPELLINGS.get(unit)?.split(', ')[0];
+}
 
 const plainly = (text: string): string => fold(text.replace(/[._]/g, ' '));
 
 const STANDARD_BY_SPELLING = new Map(
-  Object.entries(SPELLINGS).flatMap(([unit, others]) =>
-    [plainly(unit), ...others.split(', ')].flatMap((spelling) => [
+  [...SPELLINGS].flatMap(([unit, others]) =>
+    [unit, ...others.split(', ')].map(plainly).flatMap((spelling) => [
       [spelling, unit],
       [`${spelling}s`, unit],
     ]),
@@ -61,4 +67,9 @@ export function unitLabelFor(quantity: Decimal | Exact, unit: Unit): string {
 /** `18 g`, `1 carton`, `4 pumps`. */
 export function formatAmount(quantity: Decimal | Exact, unit: Unit): string {
   return `${formatQuantity(quantity)} ${unitLabelFor(quantity, unit)}`;
+}
+
+/** `+250 g`, `−1 carton`. */
+export function formatChange(quantity: Decimal | Exact, unit: Unit): string {
+  return `${exact(quantity).gt(0) ? '+' : ''}${formatAmount(quantity, unit)}`;
 }

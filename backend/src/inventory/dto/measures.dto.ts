@@ -1,4 +1,5 @@
 import {
+  MOST_DENSITY,
   UNIT_NAME_LENGTH,
   type Pack,
 } from '@coffee-cart/core/contracts/inventory';
@@ -20,9 +21,9 @@ export function UnitName(options: FieldOptions = {}): PropertyDecorator {
   });
 }
 
-/** Grams per millilitre. Nothing is denser than 25. */
+/** Grams per millilitre. */
 export function Density(): PropertyDecorator {
-  return Amount({ nullable: true, positive: true, max: '25' });
+  return Amount({ nullable: true, positive: true, max: MOST_DENSITY });
 }
 
 export class PackDto implements Pack {

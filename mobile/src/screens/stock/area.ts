@@ -12,5 +12,13 @@ declare module '../../navigation/routes' {
 export const stockArea: Area = {
   audience: 'staff',
   tile: { title: 'Stock', icon: Package, tone: 'blue', route: 'Stock' },
-  screens: {},
+  screens: {
+    Stock: { path: 'stock', load: () => import('./StockScreen') },
+    StockItem: { path: 'stock/item/:id', load: () => import('./ItemScreen') },
+    StockItemForm: {
+      path: 'stock/edit/:id?',
+      audience: 'owners',
+      load: () => import('./ItemFormScreen'),
+    },
+  },
 };

@@ -4,11 +4,18 @@ import type { Area } from '../../navigation/area';
 declare module '../../navigation/routes' {
   interface Routes {
     Vendors: undefined;
+    VendorForm: { id?: string } | undefined;
   }
 }
 
 export const vendorsArea: Area = {
   audience: 'owners',
   tile: { title: 'Vendors', icon: Truck, tone: 'teal', route: 'Vendors' },
-  screens: {},
+  screens: {
+    Vendors: { path: 'vendors', load: () => import('./VendorsScreen') },
+    VendorForm: {
+      path: 'vendors/edit/:id?',
+      load: () => import('./VendorFormScreen'),
+    },
+  },
 };

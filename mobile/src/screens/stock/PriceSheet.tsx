@@ -1,0 +1,62 @@
+import type { InventoryItem } from '@coffee-cart/core/contracts/inventory';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { addPrice, updateItem } from '../../api/inventory';
+import { useToday } from '../../auth/account';
+import { DateField } from '../../components/form/DateField';
+import { FormSheet } from '../../components/form/FormSheet';
+import {
+  SaveCancelled,
+  useSaveForm,
+} from '../../components/form/use-save-form';
+import { VendorField } from '../vendors/VendorField';
+import { PriceFields } from './fields/PriceFields';
+import { packFrom, pricedValues } from './fields/values';
+
+interface Props {
+  item: InventoryItem;
+  onClose: () => void;
+}
+
+export function PriceSheet({ item, onClose }: Props): ReactElement {
+  const today = useToday();
+  const form = useSaveForm({
+    defaultValues: {
+      ...pricedValues(item),
+      date: today,
+      vendorId: item.vendorId ?? null,
+    },
+    save: async (values, { densityGPerMl, unitSizes }) => {
+      const pack = packFrom(values);
+      if (!pack) throw new SaveCancelled();
+      if (densityGPerMl || unitSizes)
+        await updateItem(item.id, { densityGPerMl, unitSizes });
+      return addPrice(item.id, {
+        pack,
+        date: values.date,
+        vendorId: values.vendorId,
+      });
+    },
+    onSaved: onClose,
+  });
+  return (
+    <FormProvider {...form}>
+      <FormSheet
+        form={form}
+        title="New price"
+        saveLabel="Save price"
+        onClose={onClose}
+      >
+        <PriceFields required />
+        <DateField
+          control={form.control}
+          name="date"
+          label="Date paid"
+          max={today}
+          required
+        />
+        <VendorField control={form.control} name="vendorId" />
+      </FormSheet>
+    </FormProvider>
+  );
+}

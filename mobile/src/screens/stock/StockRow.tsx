@@ -1,0 +1,51 @@
+import type { InventoryItem } from '@coffee-cart/core/contracts/inventory';
+import { stockState } from '@coffee-cart/core/stock';
+import Package from 'lucide-react-native/icons/package';
+import { memo } from 'react';
+import { useLevel } from '../../api/inventory';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useNav } from '../../navigation/use-nav';
+import { useOnline } from '../../offline/connection';
+import { Thumbnail } from '../../photos';
+import { Stepper } from './Stepper';
+import { STOCK_LOOKS } from './stock-look';
+
+interface Props {
+  /** From `useInventory`, with that query's `dataUpdatedAt`. */
+  item: InventoryItem;
+  readAt: number;
+}
+
+export const StockRow = memo(function StockRow({ item: read, readAt }: Props) {
+  const { item, waiting } = useLevel(read, readAt);
+  const { open } = useNav();
+  const online = useOnline();
+  const { label, tone } = STOCK_LOOKS[stockState(item)];
+  return (
+    <ListRow
+      card
+      stripe={tone}
+      title={item.name}
+      leading={
+        <Thumbnail
+          photoKey={item.photoKey}
+          icon={Package}
+          tone={tone}
+          size={36}
+        />
+      }
+      onPress={() => open('StockItem', { id: item.id })}
+      actions={<Stepper item={item} />}
+    >
+      <Text variant="tag" tone={tone}>
+        {label}
+        {waiting && !online && (
+          <Text variant="caption" tone="muted">
+            {' · Pending'}
+          </Text>
+        )}
+      </Text>
+    </ListRow>
+  );
+});

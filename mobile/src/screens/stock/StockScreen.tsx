@@ -1,0 +1,124 @@
+import { createSearch } from '@coffee-cart/core/text';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Package from 'lucide-react-native/icons/package';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useInventory } from '../../api/inventory';
+import { useIsOwner } from '../../auth/account';
+import { Chip } from '../../components/Chip';
+import { Chips } from '../../components/Chips';
+import type { EmptyStateProps } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/SearchBox';
+import type { RouteProps } from '../../navigation/routes';
+import { useNav } from '../../navigation/use-nav';
+import { categoryOptions } from './categories';
+import { StockRow } from './StockRow';
+import { useLowFilter } from './use-low-filter';
+
+const ALL = { value: '', label: 'All' };
+
+export default function StockScreen({
+  route,
+}: RouteProps<'Stock'>): ReactElement {
+  const inventory = useInventory();
+  const { data: items, dataUpdatedAt } = inventory;
+  const isOwner = useIsOwner();
+  const { open } = useNav();
+  const [typed, setTyped] = useState('');
+  const [chosen, setCategory] = useState(ALL.value);
+  const lowOnly = route.params?.show === 'low';
+
+  const search = useMemo(
+    () => createSearch(items ?? [], ({ name, category }) => [name, category]),
+    [items],
+  );
+  const categories = useMemo(() => [ALL, ...categoryOptions(items)], [items]);
+  const category = categories.some(({ value }) => value === chosen)
+    ? chosen
+    : ALL.value;
+  const query = useDeferredValue(typed);
+  const shown = search(query)
+    .filter(useLowFilter(lowOnly))
+    .filter((item) => !category || item.category === category);
+
+  const add = {
+    label: 'Add',
+    icon: Plus,
+    needsConnection: true,
+    onPress: () => open('StockItemForm'),
+  };
+
+  function whyEmpty(): EmptyStateProps {
+    if (!items?.length) {
+      return isOwner
+        ? {
+            icon: Package,
+            title: 'No stock yet',
+            message:
+              'Add beans, milk and cups to track what is left and what it costs.',
+            action: { ...add, label: 'Add an item' },
+          }
+        : {
+            icon: Package,
+            title: 'No stock yet',
+            message: 'Items appear here once an owner adds them.',
+          };
+    }
+    return lowOnly && !query && !category
+      ? {
+          icon: CircleCheck,
+          tone: 'success',
+          title: 'Nothing is low',
+          message: 'Every item is above its reorder level.',
+        }
+      : {
+          icon: SearchX,
+          tone: 'muted',
+          title: 'No item matches',
+          message: 'Try another word, or clear a filter.',
+        };
+  }
+
+  const filters = (
+    <>
+      <SearchBox label="Search stock" value={typed} onChange={setTyped} />
+      <Chips
+        scroll
+        label="Category"
+        options={categories}
+        value={category}
+        onChange={setCategory}
+        leading={
+          <Chip
+            icon={TriangleAlert}
+            label="Low stock"
+            selected={lowOnly}
+            onPress={() =>
+              open('Stock', lowOnly ? { show: undefined } : { show: 'low' })
+            }
+          />
+        }
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Stock"
+      scroll={false}
+      actions={isOwner ? [{ ...add, showLabel: true }] : []}
+    >
+      <List
+        query={inventory}
+        items={shown}
+        header={Boolean(items?.length) && filters}
+        empty={whyEmpty()}
+        renderItem={(item) => <StockRow item={item} readAt={dataUpdatedAt} />}
+      />
+    </Screen>
+  );
+}
