@@ -18,22 +18,29 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { QueryState } from '../components/QueryView';
 import { enqueue, useQueued } from '../offline/outbox';
 import { isUnsent } from '../offline/queue-entry';
 import { api } from './client';
-import { recordIn, type RecordQuery } from './record-in';
+import { recordIn } from './record-in';
 
 const ADJUST = 'stock.adjust';
 
+export const inventoryQuery = {
+  queryKey: ['inventory'],
+  queryFn: (): Promise<InventoryItem[]> => api.list('/inventory'),
+};
+
 /** As last read. Show quantities through `useLevel` or `useStock`. */
 export const useInventory = (): UseQueryResult<InventoryItem[]> =>
-  useQuery({
-    queryKey: ['inventory'],
-    queryFn: () => api.list<InventoryItem>('/inventory'),
-  });
+  useQuery(inventoryQuery);
 
-export const useItem = (id: string | undefined): RecordQuery<InventoryItem> =>
-  recordIn(useInventory(), id);
+export function useItem(
+  id: string | undefined,
+): QueryState<InventoryItem> & { dataUpdatedAt: number } {
+  const inventory = useInventory();
+  return { ...recordIn(inventory, id), dataUpdatedAt: inventory.dataUpdatedAt };
+}
 
 /** An item with this device's taps applied, and whether any is still unsent. */
 export function useLevel(

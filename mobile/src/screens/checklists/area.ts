@@ -4,6 +4,8 @@ import type { Area } from '../../navigation/area';
 declare module '../../navigation/routes' {
   interface Routes {
     Checklists: undefined;
+    ChecklistRun: { id: string; date?: string };
+    ChecklistForm: { id?: string } | undefined;
   }
 }
 
@@ -15,5 +17,19 @@ export const checklistsArea: Area = {
     tone: 'teal',
     route: 'Checklists',
   },
-  screens: {},
+  screens: {
+    Checklists: {
+      path: 'checklists',
+      load: () => import('./ChecklistsScreen'),
+    },
+    ChecklistRun: {
+      path: 'checklists/run/:id',
+      load: () => import('./RunScreen'),
+    },
+    ChecklistForm: {
+      path: 'checklists/edit/:id?',
+      audience: 'owners',
+      load: () => import('./ChecklistFormScreen'),
+    },
+  },
 };

@@ -16,5 +16,8 @@ export const dailyLogArea: Area = {
     tone: 'purple',
     route: 'DailyLogs',
   },
-  screens: {},
+  screens: {
+    DailyLogs: { path: 'log', load: () => import('./CalendarScreen') },
+    DailyLog: { path: 'log/:date', load: () => import('./LogScreen') },
+  },
 };

@@ -3,7 +3,7 @@ import type { Area } from '../../navigation/area';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    Notes: undefined;
+    Notes: { show?: 'goals' } | undefined;
   }
 }
 
@@ -15,5 +15,7 @@ export const notesArea: Area = {
     tone: 'warning',
     route: 'Notes',
   },
-  screens: {},
+  screens: {
+    Notes: { path: 'notes', load: () => import('./NotesScreen') },
+  },
 };
