@@ -65,7 +65,8 @@ export function PhotoImage({
         <RemoteImage
           source={source}
           recyclingKey={idOf(photo)}
-          alt={label ?? ''}
+          accessible={Boolean(label)}
+          accessibilityLabel={label ?? ''}
           contentFit={fit}
           cachePolicy="memory-disk"
           allowDownscaling={!zoomable}

@@ -10,6 +10,11 @@ declare module '../../navigation/routes' {
 export const printArea: Area = {
   audience: 'staff',
   screens: {
+    EquipmentLabels: {
+      path: 'labels',
+      audience: 'owners',
+      load: () => import('./EquipmentLabelsScreen'),
+    },
     PrintPreview: {
       path: 'preview',
       load: () => import('./PrintPreviewScreen'),
