@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
@@ -9,17 +9,15 @@ export function among(column: PgColumn, ids?: readonly string[]): SQL {
 }
 
 /**
- * Inserts any number of rows in one statement with one parameter. A column
- * that no row gives takes its default. With `replace`, a row whose id exists
- * overwrites the given columns.
+ * One statement, with one parameter, that inserts any number of rows. A column
+ * that no row gives takes its default. With `replace`, a row whose primary key
+ * exists overwrites the given columns.
  */
-export async function insertRows<Table extends PgTable>(
-  tx: Db,
+export function insertion<Table extends PgTable>(
   table: Table,
   rows: readonly Table['$inferInsert'][],
   { replace = false } = {},
-): Promise<void> {
-  if (rows.length === 0) return;
+): SQL {
   const given = Object.entries(getTableColumns(table)).filter(([key]) =>
     rows.some((row) => key in row),
   );
@@ -34,10 +32,19 @@ export async function insertRows<Table extends PgTable>(
         })
         .join(),
     );
-  const overwrite = sql`on conflict (id) do update set ${list((_, name) => `${name} = excluded.${name}`)}`;
-  await tx.execute(sql`
+  const overwrite = sql`on conflict on constraint ${sql.identifier(`${getTableName(table)}_pkey`)} do update set ${list((_, name) => `${name} = excluded.${name}`)}`;
+  return sql`
     insert into ${table} (${list((_, name) => name)})
     select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
       as given (${list((key, _, column) => `${key} ${column.getSQLType()}`)})
-    ${replace ? overwrite : sql``}`);
+    ${replace ? overwrite : sql``}`;
+}
+
+export async function insertRows<Table extends PgTable>(
+  tx: Db,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+  options?: { replace?: boolean },
+): Promise<void> {
+  if (rows.length > 0) await tx.execute(insertion(table, rows, options));
 }

@@ -51,10 +51,15 @@ export function jsonFirst<F extends Fields>(
   return sql`(select to_json(found) from (${select(fields)} from ${from} limit 1) found)`;
 }
 
+/** `writes` is a `with` clause to run in the same statement, unseen by `json`. */
 export async function readJson<Value>(
   tx: Db,
   json: SQL<Value>,
+  writes?: SQL,
 ): Promise<Value> {
-  const rows = await rowsOf<{ json: Value }>(tx, sql`select ${json} as json`);
+  const rows = await rowsOf<{ json: Value }>(
+    tx,
+    sql`${writes} select ${json} as json`,
+  );
   return rows[0]?.json as Value;
 }

@@ -13,17 +13,20 @@ import { eq, sql } from 'drizzle-orm';
 import type { PageQuery } from '../common/dto';
 import { NotFoundError } from '../common/errors';
 import type { Scope } from '../common/scope';
-import { rowsOf } from '../database/database';
+import { insertRows } from '../database/bulk';
 import { alphabetically } from '../database/paging';
 import { one } from '../database/records';
-import { insertRows } from './bulk';
 import { inventoryItems } from './inventory.schema';
 import { changedItem, newItem, type ItemChange } from './item-changes';
-import { readIngredients, readItem, readItems, withIds } from './item-queries';
+import {
+  readIngredients,
+  readItem,
+  readItems,
+  readSummary,
+  withIds,
+} from './item-queries';
 import { Ledger } from './ledger';
 import { dayPaid, PricesService, type NewPrice } from './prices.service';
-
-const LOW_ITEMS_NAMED = 5;
 
 /** Lets a feature that builds on items refuse a change that would break it. */
 export interface ItemGuard {
@@ -65,7 +68,7 @@ export class InventoryService {
   }
 
   all(scope: Scope): Promise<InventoryItem[]> {
-    return readItems(scope, sql`order by lower(name), inventory_items.id`);
+    return readItems(scope, sql`order by lower(name), id`);
   }
 
   byIds(scope: Scope, ids: readonly string[]): Promise<InventoryItem[]> {
@@ -81,23 +84,8 @@ export class InventoryService {
     return readItem(scope, id);
   }
 
-  summary({ tx }: Scope): Promise<StockSummary> {
-    const counted = rowsOf<StockSummary>(
-      tx,
-      sql`with low as (
-            select id, name, quantity::text, stock_levels.unit,
-              quantity / nullif(reorder_level, 0) share_left
-            from inventory_items join stock_levels on inventory_item_id = id
-            where quantity <= reorder_level
-          ), lowest as (
-            select id, name, quantity, unit from low
-            order by coalesce(share_left, 0), lower(name) limit ${LOW_ITEMS_NAMED}
-          )
-          select (select count(*)::int from inventory_items) "itemCount",
-            (select count(*)::int from low) "lowCount",
-            (select coalesce(json_agg(lowest), '[]') from lowest) low`,
-    );
-    return one(counted, 'stock');
+  summary(scope: Scope): Promise<StockSummary> {
+    return readSummary(scope);
   }
 
   async create(
@@ -170,9 +158,7 @@ export class InventoryService {
       stage(change, changes);
     }
 
-    await scope.tx.execute(
-      insertRows(inventoryItems, items, inventoryItems.id),
-    );
+    await insertRows(scope.tx, inventoryItems, items, { replace: true });
     await ledger.save();
     await this.prices.revise(scope, items, { add });
     return items.slice(0, create.length).map(({ id }) => id);

@@ -1,84 +1,104 @@
 import type {
   Ingredient,
   InventoryItem,
+  StockSummary,
 } from '@coffee-cart/core/contracts/inventory';
 import { sql, type SQL } from 'drizzle-orm';
 import { NotFoundError } from '../common/errors';
 import type { Scope } from '../common/scope';
-import { rowsOf } from '../database/database';
+import { among } from '../database/bulk';
+import { jsonList, jsonOf, readJson } from '../database/json';
 import { coverKeyOf } from '../photos/photos.schema';
-import { isAnyOf } from './bulk';
-import { inventoryItems } from './inventory.schema';
+import {
+  inventoryItems as items,
+  itemCosts as costs,
+  stockLevels as levels,
+} from './inventory.schema';
 
-const INGREDIENT = sql.raw(`
-  inventory_items.id, name, inventory_items.unit, density::text "densityGPerMl",
-  unit_sizes "unitSizes", yield_percent::text "yieldPercent",
-  is_packaging "isPackaging"`);
+const LOW_ITEMS_NAMED = 5;
 
-const STOCK = sql.raw(`
-  category, quantity::text, reorder_level::text "reorderLevel",
-  adjust_step::text "adjustStep",
-  to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') "updatedAt"`);
+const { id, name, unit } = items;
+const { quantity } = levels;
 
-const COST = sql.raw(
-  `, pack, unit_cost::text "unitCost", vendor_id "vendorId"`,
-);
+const INGREDIENT = {
+  id,
+  name,
+  unit,
+  densityGPerMl: items.densityGPerMl,
+  unitSizes: items.unitSizes,
+  yieldPercent: items.yieldPercent,
+  isPackaging: items.isPackaging,
+};
 
-const WITH_COSTS = sql.raw(
-  'join item_costs on item_costs.inventory_item_id = inventory_items.id',
-);
+const ITEM = {
+  ...INGREDIENT,
+  category: items.category,
+  quantity,
+  reorderLevel: items.reorderLevel,
+  adjustStep: items.adjustStep,
+  photoKey: coverKeyOf(id),
+  updatedAt: levels.updatedAt,
+};
 
-/** The database builds the JSON: mapping a long list here takes twice as long. */
-async function asJson<Row>(
-  { tx }: Scope,
-  select: SQL,
-  writes?: SQL,
-): Promise<Row[]> {
-  const [found] = await rowsOf<{ list: Row[] | null }>(
-    tx,
-    sql`${writes} select json_agg(found) list from (${select}) found`,
-  );
-  return found?.list ?? [];
-}
+const COST = {
+  pack: costs.pack,
+  unitCost: costs.unitCost,
+  vendorId: costs.vendorId,
+};
+
+const WITH_LEVELS = sql`join ${levels} on ${levels.inventoryItemId} = ${id}`;
+const WITH_COSTS = sql`join ${costs} on ${costs.inventoryItemId} = ${id}`;
 
 export const withIds = (ids: readonly string[]): SQL =>
-  sql`where ${isAnyOf(inventoryItems.id, ids)}`;
+  sql`where ${among(id, ids)}`;
 
-/** `writes` is a `with` clause to run in the same statement, unseen by it. */
 export function readItems(
-  scope: Scope,
+  { tx, isOwner }: Scope,
   filter: SQL,
   writes?: SQL,
 ): Promise<InventoryItem[]> {
-  const [cost, withCosts] = scope.isOwner ? [COST, WITH_COSTS] : [];
-  return asJson(
-    scope,
-    sql`select ${INGREDIENT}, ${STOCK},
-          ${coverKeyOf(inventoryItems.id)} "photoKey" ${cost}
-        from inventory_items
-        join stock_levels on stock_levels.inventory_item_id = inventory_items.id
-        ${withCosts} ${filter}`,
-    writes,
-  );
+  const from = sql`${items} ${WITH_LEVELS}`;
+  const list = isOwner
+    ? jsonList({ ...ITEM, ...COST }, sql`${from} ${WITH_COSTS} ${filter}`)
+    : jsonList(ITEM, sql`${from} ${filter}`);
+  return readJson<InventoryItem[]>(tx, list, writes);
 }
 
 export async function readItem(
   scope: Scope,
-  id: string,
+  itemId: string,
   writes?: SQL,
 ): Promise<InventoryItem> {
-  const [item] = await readItems(scope, withIds([id]), writes);
+  const [item] = await readItems(scope, withIds([itemId]), writes);
   if (!item) throw new NotFoundError('item');
   return item;
 }
 
 export function readIngredients(
-  scope: Scope,
+  { tx, isOwner }: Scope,
   filter?: SQL,
 ): Promise<Ingredient[]> {
-  const [pack, withCosts] = scope.isOwner ? [sql`, pack`, WITH_COSTS] : [];
-  return asJson(
-    scope,
-    sql`select ${INGREDIENT} ${pack} from inventory_items ${withCosts} ${filter}`,
+  const list = isOwner
+    ? jsonList(
+        { ...INGREDIENT, pack: costs.pack },
+        sql`${items} ${WITH_COSTS} ${filter}`,
+      )
+    : jsonList(INGREDIENT, sql`${items} ${filter}`);
+  return readJson<Ingredient[]>(tx, list);
+}
+
+export function readSummary({ tx }: Scope): Promise<StockSummary> {
+  const low = sql`${items} ${WITH_LEVELS} where quantity <= reorder_level`;
+  const lowestFirst = sql`coalesce(quantity / nullif(reorder_level, 0), 0), lower(name)`;
+  return readJson(
+    tx,
+    jsonOf({
+      itemCount: sql<number>`(select count(*) from ${items})`,
+      lowCount: sql<number>`(select count(*) from ${low})`,
+      low: jsonList(
+        { id, name, quantity, unit },
+        sql`${low} order by ${lowestFirst} limit ${LOW_ITEMS_NAMED}`,
+      ),
+    }),
   );
 }

@@ -11,11 +11,11 @@ import type { Unit } from '@coffee-cart/core/units';
 import { sql, type SQL } from 'drizzle-orm';
 import { NotFoundError } from '../common/errors';
 import type { Scope } from '../common/scope';
-import { insertRows, isAnyOf, type RowOf } from './bulk';
+import { among, insertion } from '../database/bulk';
 import { stockLevels, stockMovements } from './inventory.schema';
 
-type Level = RowOf<typeof stockLevels>;
-type Movement = RowOf<typeof stockMovements>;
+type Level = typeof stockLevels.$inferInsert;
+type Movement = typeof stockMovements.$inferInsert;
 
 interface Adjustment {
   delta: Decimal;
@@ -39,7 +39,7 @@ export class Ledger {
     const levels = await scope.tx
       .select()
       .from(stockLevels)
-      .where(isAnyOf(stockLevels.inventoryItemId, itemIds))
+      .where(among(stockLevels.inventoryItemId, itemIds))
       // One order for everyone, so that two bulk writes cannot deadlock.
       .orderBy(stockLevels.inventoryItemId)
       .for('update');
@@ -112,12 +112,15 @@ export class Ledger {
   /** A `with` clause that saves it all, to go before any statement. */
   writes(): SQL {
     const levels = [...this.levels.values()];
-    return sql`with
-      levels as (${insertRows(stockLevels, levels, stockLevels.inventoryItemId)}),
-      movements as (${insertRows(stockMovements, this.movements)})`;
+    const moved =
+      this.movements.length > 0
+        ? sql`, moved as (${insertion(stockMovements, this.movements)})`
+        : undefined;
+    return sql`with levels as (${insertion(stockLevels, levels, { replace: true })}) ${moved}`;
   }
 
   async save(): Promise<void> {
+    if (this.levels.size === 0) return;
     await this.scope.tx.execute(sql`${this.writes()} select`);
   }
 }

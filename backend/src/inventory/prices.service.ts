@@ -11,8 +11,8 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
+import { among, insertRows } from '../database/bulk';
 import { one } from '../database/records';
-import { insertRows, isAnyOf } from './bulk';
 import { PriceFromReceiptError } from './inventory.errors';
 import { itemCosts, itemPrices } from './inventory.schema';
 import { readItem } from './item-queries';
@@ -42,7 +42,7 @@ export function dayPaid(
 export class PricesService {
   /** Oldest first, so an item's last one is its current price. */
   pricesOf(scope: Scope, itemIds: readonly string[]): Promise<ItemPrice[]> {
-    return this.find(scope, isAnyOf(itemPrices.inventoryItemId, itemIds));
+    return this.find(scope, among(itemPrices.inventoryItemId, itemIds));
   }
 
   fromReceipt(scope: Scope, receiptId: string): Promise<ItemPrice[]> {
@@ -91,23 +91,21 @@ export class PricesService {
     { add = [], removeIds = [] }: { add?: NewPrice[]; removeIds?: string[] },
   ): Promise<void> {
     if (removeIds.length > 0) {
-      await tx.delete(itemPrices).where(isAnyOf(itemPrices.id, removeIds));
+      await tx.delete(itemPrices).where(among(itemPrices.id, removeIds));
     }
-    if (add.length > 0) {
-      const rows = add.map(({ pack, ...price }) => ({
-        ...price,
-        ...pack,
-        count: pack.count ?? null,
-        recordedAt: now,
-      }));
-      await tx.execute(insertRows(itemPrices, rows));
-    }
+    const rows = add.map(({ pack, ...price }) => ({
+      ...price,
+      ...pack,
+      count: pack.count ?? null,
+      recordedAt: now,
+    }));
+    await insertRows(tx, itemPrices, rows);
 
     const ids = items.map(({ id }) => id);
     const latest = await tx
       .selectDistinctOn([itemPrices.inventoryItemId])
       .from(itemPrices)
-      .where(isAnyOf(itemPrices.inventoryItemId, ids))
+      .where(among(itemPrices.inventoryItemId, ids))
       .orderBy(itemPrices.inventoryItemId, ...OLDEST_FIRST.map(desc));
     const packs = new Map(
       latest.map((row) => [row.inventoryItemId, packOf(row)]),
@@ -121,7 +119,7 @@ export class PricesService {
         unitCost: toDecimalOrNull(unitCostOf({ ...item, pack })),
       };
     });
-    await tx.execute(insertRows(itemCosts, costs, itemCosts.inventoryItemId));
+    await insertRows(tx, itemCosts, costs, { replace: true });
   }
 
   private async find({ tx }: Scope, filter?: SQL): Promise<ItemPrice[]> {
