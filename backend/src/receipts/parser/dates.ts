@@ -29,7 +29,7 @@ const YEAR_LAST = new RegExp(
   'g',
 );
 const NAME_FIRST = new RegExp(
-  String.raw`\b${MONTH} ?(\d\d?)(?:st|nd|rd|th)?[,' ]+${YEAR}`,
+  String.raw`\b${MONTH} ?(\d\d?)(?:st|nd|rd|th)?(?:[,' ]+|(?<=[a-z]\d\d)(?=\d\d ))${YEAR}`,
   'gi',
 );
 const NAME_SECOND = new RegExp(
@@ -57,6 +57,14 @@ function dateOf(
 
 const monthNumber = (name = ''): number =>
   MONTHS.indexOf(name.toLowerCase()) + 1;
+
+/** Parts a date from the figures before it, and mends a slash read as 7 or 1. */
+const mendDates = (text: string): string =>
+  text.replace(/(\d\d)[/71](\d\d\/20\d\d)/g, (date, first, rest, at) =>
+    date[2] === '/' || !/\d/.test(text[at - 1] ?? '')
+      ? ` ${first}/${rest}`
+      : date,
+  );
 
 /** Each date in the text, as its possible readings with the likeliest first. */
 function datesIn(text: string, monthFirst: boolean): CalendarDate[][] {
@@ -93,7 +101,7 @@ export function findDate(
       (text) =>
         !NOT_THE_PURCHASE.test(text) || /(invoice|order) date/i.test(text),
     )
-    .flatMap((text) => datesIn(text, monthFirst))
+    .flatMap((text) => datesIn(mendDates(text), monthFirst))
     .flatMap(
       (readings) =>
         readings.find((date) => isCalendarDate(date) && date <= hints.today) ??

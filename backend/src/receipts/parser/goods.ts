@@ -31,7 +31,7 @@ export function explains(
   return findProduct(detail.text, entry.amount.cents);
 }
 
-/** Takes out the figures, item code, marks and tax letters, and mends a 0 read for an O. */
+/** Takes out the figures, item code, marks and tax letters, and mends digits read for letters. */
 function describe(text: string, quantity: Quantity | undefined): string {
   let name = ` ${text} `;
   for (const figure of quantity?.printed ?? []) {
@@ -55,6 +55,7 @@ function describe(text: string, quantity: Quantity | undefined): string {
       /(?<=[A-Z]{2})0(?!\d)|(?<!\d)0(?=[A-Z]{2}|[a-z]{3})|0(?=Z\b)/g,
       'O',
     )
+    .replace(/(?<=[A-Za-z])1(?=[a-z])|(?<=[a-z]{2})1\b/g, 'l')
     .replace(/\s+/g, ' ')
     .replace(/^[\s*:>.-]+|[\s*:.-]+$/g, '');
 }
