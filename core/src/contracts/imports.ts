@@ -1,4 +1,4 @@
-import type { Decimal } from '../numbers';
+import type { CostChange } from './menu';
 
 export const IMPORT_KINDS = ['inventory', 'menu', 'equipment'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
@@ -19,10 +19,7 @@ export const IMPORT_LIMITS = {
   columns: 200,
 } as const;
 
-export const FILE_TOO_LARGE_MESSAGE =
-  'The file is larger than 10 MB. Split it, or remove its pictures and other sheets.';
-
-/** What the owner has decided about a file. Sent as JSON in `choices`. */
+/** What the owner has decided about a file: form fields, the maps as JSON. */
 export interface ImportChoices {
   sheet?: string;
   /** Corrections by column index: a field's key, or null to ignore it. */
@@ -63,8 +60,8 @@ export interface ImportProblem {
 
 export interface ImportChange {
   label: string;
-  from: Decimal | string | null;
-  to: Decimal | string;
+  from: string | null;
+  to: string;
 }
 
 export const IMPORT_ACTIONS = [
@@ -105,6 +102,8 @@ export interface ImportPreview {
   rows: ImportRow[];
   counts: ImportCounts;
   newVendors: string[];
+  /** What a price list does to the menu. */
+  costChanges: CostChange[];
 }
 
 export interface ImportResult {
@@ -118,3 +117,6 @@ export interface ImportProgress {
   saved: number;
   total: number;
 }
+
+/** Progress, and last of all the result. */
+export type ImportEvent = ImportProgress | ImportResult;

@@ -1,0 +1,48 @@
+import type { ImportPreview } from '@coffee-cart/core/contracts/imports';
+import type { CostChange } from '@coffee-cart/core/contracts/menu';
+import type { Scope } from '../../common/scope';
+import type { Writes } from '../planning/report';
+import type { Table } from '../reading/table';
+
+/** Some of an import's records, saved with a fixed number of statements. */
+export interface Step {
+  records: number;
+  save: () => Promise<unknown>;
+}
+
+export interface PreparedImport extends Pick<
+  ImportPreview,
+  'rows' | 'counts' | 'newVendors'
+> {
+  /** In order, all in the scope's transaction. */
+  steps: Step[];
+  costChanges?: () => Promise<CostChange[]>;
+}
+
+export interface Importer {
+  /** Compares a file with what is stored. Writes nothing. */
+  prepare(scope: Scope, table: Table): Promise<PreparedImport>;
+}
+
+/** Small enough that the server can answer and report between two steps. */
+export const RECORDS_A_STEP = 1000;
+
+export function inChunks<T>(all: readonly T[], size = RECORDS_A_STEP): T[][] {
+  return Array.from({ length: Math.ceil(all.length / size) }, (_, chunk) =>
+    all.slice(chunk * size, (chunk + 1) * size),
+  );
+}
+
+export function stepsOf<Values>(
+  writes: Writes<Values>,
+  saveMany: (some: Writes<Values>) => Promise<unknown>,
+  size?: number,
+): Step[] {
+  return [
+    ...inChunks(writes.create, size).map((create) => ({ create, update: [] })),
+    ...inChunks(writes.update, size).map((update) => ({ create: [], update })),
+  ].map((some) => ({
+    records: some.create.length + some.update.length,
+    save: () => saveMany(some),
+  }));
+}

@@ -1,0 +1,48 @@
+import type { Pricing } from '@coffee-cart/core/contracts/account';
+import { Injectable } from '@nestjs/common';
+import type { Scope } from '../../common/scope';
+import { BatchesService } from '../../recipes/batches.service';
+import { MenuItemsService } from '../../recipes/menu-items.service';
+import { RecipeBookService } from '../../recipes/recipe-book.service';
+import { planMenu, type MenuState } from '../planning/menu';
+import type { Table } from '../reading/table';
+import { stepsOf, type Importer, type PreparedImport } from './importer';
+
+/** A drink brings its sizes and lines along. */
+const DRINKS_A_STEP = 250;
+
+@Injectable()
+export class MenuImporter implements Importer {
+  constructor(
+    private readonly recipes: RecipeBookService,
+    private readonly batches: BatchesService,
+    private readonly drinks: MenuItemsService,
+  ) {}
+
+  async load(scope: Scope): Promise<MenuState & { pricing: Pricing }> {
+    return {
+      ...(await this.recipes.load(scope)),
+      currency: scope.business.currency,
+    };
+  }
+
+  async prepare(scope: Scope, table: Table): Promise<PreparedImport> {
+    const { rows, counts, writes } = planMenu(table, await this.load(scope));
+    // Batches go together: saved apart, two changes could pass through a loop.
+    const batchCount =
+      writes.batches.create.length + writes.batches.update.length;
+    const batchStep = {
+      records: batchCount,
+      save: () => this.batches.saveMany(scope, writes.batches),
+    };
+    const steps = [
+      ...(batchCount > 0 ? [batchStep] : []),
+      ...stepsOf(
+        writes.drinks,
+        (some) => this.drinks.saveMany(scope, some),
+        DRINKS_A_STEP,
+      ),
+    ];
+    return { rows, counts, newVendors: [], steps };
+  }
+}

@@ -1,0 +1,92 @@
+import type { MenuFields } from '../columns/menu';
+import { nameKey } from './compare';
+import type { RowReport } from './report';
+
+export type MenuRow = RowReport<MenuFields>;
+
+/** The rows of one drink or batch. */
+export interface RecipeRows {
+  name: string;
+  id?: string;
+  isBatch: boolean;
+  rows: [MenuRow, ...MenuRow[]];
+}
+
+/** Merged cells leave the name, and the size with it, on the first row only. */
+function fillDown(row: MenuRow, above: MenuRow | undefined): void {
+  const { fields } = row;
+  const continues = fields.ingredient ?? fields.size;
+  if (fields.name || !continues || row.hasErrorIn('name')) return;
+  // A new price or yield with no size is a new recipe whose name is missing.
+  if (!fields.size && (fields.price ?? fields.batchYield)) return;
+  fields.name = above?.fields.name;
+  fields.size ??= above?.fields.size;
+}
+
+/**
+ * Gathers each recipe's rows, wherever they are in the file. A drink and a
+ * batch may share a name: a yield marks the batch, a price or size the drink.
+ */
+export function gatherRecipes(
+  rows: readonly MenuRow[],
+  isStoredBatch: (name: string) => boolean,
+): RecipeRows[] {
+  const recipes: RecipeRows[] = [];
+  const byKey = new Map<string, RecipeRows>();
+  const latestByName = new Map<string, RecipeRows>();
+
+  for (const [position, row] of rows.entries()) {
+    fillDown(row, rows[position - 1]);
+    const { name, id, batchYield, price, size } = row.fields;
+    if (!name) {
+      row.lacks('name', "the drink's name");
+      recipes.push({ name: '', isBatch: false, rows: [row] });
+      continue;
+    }
+    const folded = nameKey(name);
+    const isBatch =
+      batchYield !== undefined ||
+      row.hasErrorIn('batchYield') ||
+      (!price &&
+        !size &&
+        (latestByName.get(folded)?.isBatch ?? isStoredBatch(folded)));
+    const key = `${isBatch} ${folded}`;
+    const namesake = byKey.get(key);
+    let recipe = id && namesake?.id ? byKey.get(`${id} ${key}`) : namesake;
+    if (recipe) {
+      recipe.rows.push(row);
+    } else {
+      recipe = { name, isBatch, rows: [row] };
+      recipes.push(recipe);
+    }
+    recipe.id ??= id;
+    if (id) byKey.set(`${id} ${key}`, recipe);
+    byKey.set(key, recipe);
+    latestByName.set(folded, recipe);
+  }
+  return recipes;
+}
+
+/** The one value that these rows give for a field; a second is an error. */
+export function agreedValue<Key extends keyof MenuFields>(
+  rows: readonly MenuRow[],
+  field: Key,
+): MenuFields[Key] {
+  const [first, ...others] = rows.filter(
+    ({ fields }) => fields[field] !== undefined,
+  );
+  const value = first?.fields[field];
+  const spell = (each: unknown): string => nameKey(JSON.stringify(each));
+  for (const row of others) {
+    if (
+      row.fields[field] !== value &&
+      spell(row.fields[field]) !== spell(value)
+    ) {
+      row.fail(
+        field,
+        `This differs from row ${first?.shown.row} of the same recipe.`,
+      );
+    }
+  }
+  return value;
+}
