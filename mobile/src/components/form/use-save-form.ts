@@ -42,7 +42,7 @@ export class SaveCancelled extends Error {}
 
 const CHECK_FIELDS = 'Check the marked fields.';
 
-function changesFrom<Values extends FieldValues>(
+export function changesFrom<Values extends FieldValues>(
   before: FieldValues | undefined,
   after: Values,
 ): Partial<Values> {

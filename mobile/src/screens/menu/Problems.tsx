@@ -1,0 +1,54 @@
+import type { CostProblem } from '@coffee-cart/core/contracts/menu';
+import { describeProblem } from '@coffee-cart/core/costing';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { layout } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useNav } from '../../navigation/use-nav';
+
+/** Why a recipe has no cost, each reason with a way to its fix. */
+export function Problems({
+  problems,
+}: {
+  problems: readonly CostProblem[];
+}): ReactElement | null {
+  const { open } = useNav();
+  if (problems.length === 0) return null;
+
+  function fixFor({
+    kind,
+    inventoryItemId,
+    batchId,
+  }: CostProblem): (() => void) | undefined {
+    if (kind === 'not_found') return undefined;
+    if (inventoryItemId)
+      return () => open('StockItemForm', { id: inventoryItemId });
+    return batchId ? () => open('BatchForm', { id: batchId }) : undefined;
+  }
+
+  return (
+    <Notice tone="warning" title="Incomplete">
+      {problems.map((problem, index) => {
+        const fix = fixFor(problem);
+        return (
+          <Row key={index}>
+            <Text variant="small" style={layout.fill}>
+              {describeProblem(problem)}.
+            </Text>
+            {fix && (
+              <Button
+                compact
+                variant="text"
+                label="Fix"
+                aria-label={`Fix ${problem.name}`}
+                onPress={fix}
+              />
+            )}
+          </Row>
+        );
+      })}
+    </Notice>
+  );
+}

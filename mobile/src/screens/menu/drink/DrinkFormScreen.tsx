@@ -1,0 +1,94 @@
+import { MENU_LIMITS, type MenuItem } from '@coffee-cart/core/contracts/menu';
+import { useMemo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Disclosure } from '../../../components/Disclosure';
+import { NumberField } from '../../../components/form/NumberField';
+import { PickerField } from '../../../components/form/PickerField';
+import { TextField } from '../../../components/form/TextField';
+import type { RouteProps } from '../../../navigation/routes';
+import { useNav } from '../../../navigation/use-nav';
+import { categoriesOf } from '../board/board';
+import { LinesEditor } from '../editor/LinesEditor';
+import { MethodField } from '../editor/MethodField';
+import { RecipeForm } from '../editor/RecipeForm';
+import { RecipeLoader, type Editing } from '../editor/RecipeLoader';
+import { useRecipeForm } from '../editor/use-recipe-form';
+import { drinkKind } from './drink-form';
+import { LiveFigures } from './LiveFigures';
+import { OptionChoices } from './OptionChoices';
+import { SizeFields } from './SizeFields';
+
+export default function DrinkFormScreen({
+  route,
+}: RouteProps<'DrinkForm'>): ReactElement {
+  return (
+    <RecipeLoader noun="drink" listOf={(book) => book.drinks} {...route.params}>
+      {(editing) => <DrinkForm {...editing} />}
+    </RecipeLoader>
+  );
+}
+
+function DrinkForm({
+  book,
+  title,
+  record,
+  template,
+}: Editing<MenuItem>): ReactElement {
+  const { back, replace } = useNav();
+  const editor = useRecipeForm(drinkKind, {
+    record,
+    template,
+    onSaved: ({ id }) => (record ? back() : replace('Drink', { id })),
+  });
+  const { control } = editor.form;
+  const columns = useWatch({
+    control,
+    name: 'sizes',
+    compute: (sizes) =>
+      sizes.map(({ key, name }, index) => ({
+        key,
+        name: sizes.length > 1 ? name || `Size ${index + 1}` : '',
+      })),
+  });
+  const categories = useMemo(() => categoriesOf(book.drinks), [book.drinks]);
+
+  return (
+    <RecipeForm
+      {...editor}
+      title={title}
+      book={book}
+      columns={columns}
+      figures={<LiveFigures columns={columns} />}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        required="Enter a name"
+      />
+      <PickerField
+        control={control}
+        name="category"
+        label="Category"
+        placeholder="None"
+        options={categories}
+        freeText
+      />
+      <SizeFields columns={columns} />
+      <LinesEditor book={book} columns={columns} />
+      <Disclosure title="Method, options and target">
+        <MethodField />
+        <OptionChoices options={book.options} />
+        <NumberField
+          control={control}
+          name="targetMarginPercent"
+          label="Target margin"
+          suffix="%"
+          placeholder={book.pricing.targetMarginPercent}
+          hint="Leave it empty to follow the business's target."
+          max={MENU_LIMITS.targetPercent}
+        />
+      </Disclosure>
+    </RecipeForm>
+  );
+}

@@ -1,0 +1,112 @@
+import { costPercent, servingName } from '@coffee-cart/core/costing';
+import { formatPercent } from '@coffee-cart/core/numbers';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMoney } from '../../../auth/account';
+import { layout } from '../../../components/layout';
+import { Text } from '../../../components/Text';
+import type { Tone } from '../../../theme';
+import type { Column } from '../editor/rows';
+import { STANDING_TONES } from '../standing';
+import { useLiveFigures } from './use-live-figures';
+
+const HEADINGS = ['Cost', 'Profit', 'Margin', 'Cost %'];
+
+/** Cost, profit, margin and cost percentage: a row for each size. */
+export function LiveFigures({
+  columns,
+}: {
+  columns: readonly Column[];
+}): ReactElement {
+  const { money } = useMoney();
+  const { figuresFor } = useLiveFigures();
+  return (
+    <View>
+      <Headings hasSizes={columns.length > 1} />
+      {columns.map(({ key, name }) => {
+        const figures = figuresFor(key);
+        return (
+          <SizeRow
+            key={key}
+            name={name}
+            cost={money(figures.cost)}
+            profit={money(figures.profit)}
+            margin={formatPercent(figures.marginPercent)}
+            share={formatPercent(costPercent(figures))}
+            tone={
+              figures.marginPercent
+                ? STANDING_TONES[figures.standing]
+                : undefined
+            }
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const Headings = memo(function Headings({ hasSizes }: { hasSizes: boolean }) {
+  return (
+    <View aria-hidden style={styles.row}>
+      {hasSizes && <View style={layout.fill} />}
+      {HEADINGS.map((heading) => (
+        <Text
+          key={heading}
+          variant="caption"
+          tone="muted"
+          align={hasSizes ? 'right' : 'center'}
+          style={layout.fill}
+        >
+          {heading}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+type RowProps = Record<
+  'name' | 'cost' | 'profit' | 'margin' | 'share',
+  string
+> & { tone?: Tone };
+
+const SizeRow = memo(function SizeRow({
+  name,
+  cost,
+  profit,
+  margin,
+  share,
+  tone,
+}: RowProps) {
+  const values = [cost, profit, margin, share];
+  return (
+    <View style={styles.row}>
+      {name !== '' && (
+        <Text variant="label" numberOfLines={1} style={layout.fill}>
+          {name}
+        </Text>
+      )}
+      {HEADINGS.map((heading, index) => (
+        <View
+          key={heading}
+          accessible
+          role="group"
+          aria-label={`${servingName(heading, name)}: ${values[index]}`}
+          style={layout.fill}
+        >
+          <Text
+            variant={name ? 'strong' : 'subtitle'}
+            tone={heading === 'Margin' ? tone : undefined}
+            align={name ? 'right' : 'center'}
+            numeric
+          >
+            {values[index]}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,166 @@
+import { MENU_LIMITS } from '@coffee-cart/core/contracts/menu';
+import {
+  servingName,
+  sizeNameProblems,
+  suggestedPrice,
+} from '@coffee-cart/core/costing';
+import { formatQuantity, toDecimal } from '@coffee-cart/core/numbers';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useMoney } from '../../../auth/account';
+import { Button } from '../../../components/Button';
+import { MoneyField } from '../../../components/form/MoneyField';
+import { TextField } from '../../../components/form/TextField';
+import { IconButton } from '../../../components/IconButton';
+import { layout } from '../../../components/layout';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { columnKey, type Column } from '../editor/rows';
+import { needsPrice } from '../standing';
+import type { DrinkValues } from './drink-form';
+import { useLiveFigures } from './use-live-figures';
+
+/** One price, until a second size is added; then a name and a price for each. */
+export function SizeFields({
+  columns,
+}: {
+  columns: readonly Column[];
+}): ReactElement {
+  const { control, getValues, setValue } = useFormContext<DrinkValues>();
+  const { fields, append, remove } = useFieldArray({ control, name: 'sizes' });
+  const hasSizes = fields.length > 1;
+
+  /** The new size starts as a copy of the last. */
+  function addSize(): void {
+    const { sizes, rows } = getValues();
+    const last = sizes.at(-1);
+    let number = 0;
+    while (sizes.some(({ key }) => key === columnKey(number))) number++;
+    const key = columnKey(number);
+    rows.forEach(({ quantities }, row) =>
+      setValue(
+        `rows.${row}.quantities.${key}`,
+        (last && quantities[last.key]) ?? null,
+      ),
+    );
+    append(
+      { key, name: '', price: last?.price ?? null },
+      {
+        focusName: `sizes.${last?.name ? sizes.length : sizes.length - 1}.name`,
+      },
+    );
+  }
+
+  function removeSize(index: number): void {
+    remove(index);
+    if (fields.length === 2) setValue('sizes.0.name', '');
+  }
+
+  const add = (
+    <Button
+      variant="text"
+      icon={Plus}
+      label="Add a size"
+      disabled={fields.length >= MENU_LIMITS.sizes}
+      onPress={addSize}
+      style={!hasSizes && styles.besideField}
+    />
+  );
+  return (
+    <Stack gap="sm">
+      {hasSizes && <Text variant="label">Sizes and prices</Text>}
+      {fields.map(({ id, key }, index) => {
+        const name = columns[index]?.name ?? '';
+        return (
+          <Stack key={id} gap="none">
+            <Row align="flex-start">
+              {hasSizes && (
+                <Stack grow>
+                  <TextField
+                    control={control}
+                    name={`sizes.${index}.name`}
+                    label={`Name of size ${index + 1}`}
+                    hideLabel
+                    placeholder="Size, as 12 oz"
+                    required="Name this size."
+                    validate={(_, { sizes }) =>
+                      sizeNameProblems(sizes)[`sizes.${index}.name`]
+                    }
+                  />
+                </Stack>
+              )}
+              <Stack grow>
+                <MoneyField
+                  control={control}
+                  name={`sizes.${index}.price`}
+                  label={servingName('Price', name)}
+                  hideLabel={hasSizes}
+                />
+              </Stack>
+              {hasSizes ? (
+                <IconButton
+                  icon={X}
+                  variant="quiet"
+                  label={`Remove ${name}`}
+                  onPress={() => removeSize(index)}
+                />
+              ) : (
+                add
+              )}
+            </Row>
+            <Suggestion
+              sizeKey={key}
+              onUse={(price) =>
+                setValue(`sizes.${index}.price`, price, {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
+            />
+          </Stack>
+        );
+      })}
+      {hasSizes && add}
+    </Stack>
+  );
+}
+
+function Suggestion({
+  sizeKey,
+  onUse,
+}: {
+  sizeKey: string;
+  onUse: (price: string) => void;
+}): ReactElement | null {
+  const { money } = useMoney();
+  const { pricing, figuresFor } = useLiveFigures();
+  const { cost, standing } = figuresFor(sizeKey);
+  const price = needsPrice(standing) && suggestedPrice(cost, pricing);
+  if (!price) return null;
+  const isBelow = standing === 'below_target';
+  return (
+    <Row>
+      <Text
+        variant="small"
+        tone={isBelow ? 'danger' : 'muted'}
+        style={layout.fill}
+      >
+        {isBelow ? 'Below' : 'For'} the{' '}
+        {formatQuantity(pricing.targetMarginPercent)}% target
+      </Text>
+      <Button
+        compact
+        variant="text"
+        label={`Use ${money(price)}`}
+        onPress={() => onUse(toDecimal(price))}
+      />
+    </Row>
+  );
+}
+
+// Clears the field's label, so that the button lines up with its box.
+const styles = StyleSheet.create({ besideField: { marginTop: 24 } });

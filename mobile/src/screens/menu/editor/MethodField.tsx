@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { TextField } from '../../../components/form/TextField';
+
+export function MethodField(): ReactElement {
+  const { control } = useFormContext<{ method: string }>();
+  return (
+    <TextField
+      control={control}
+      name="method"
+      label="Method"
+      hint="One step to a line. It goes on the recipe card."
+      multiline
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { FormScreen } from '../../../components/form/FormScreen';
+import type { Book } from '../use-recipe-book';
+import { ConflictSheet } from './ConflictSheet';
+import { LiveCosts } from './LiveCosts';
+import type { Column, RowsValues } from './rows';
+import type { RecipeFormState } from './use-recipe-form';
+
+interface Props<Values extends RowsValues> extends RecipeFormState<Values> {
+  title: string;
+  book: Book;
+  columns: readonly Column[];
+  /** Stays in view above the save button. */
+  figures: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of the drink, batch and option editors. */
+export function RecipeForm<Values extends RowsValues>({
+  form,
+  conflict,
+  title,
+  book,
+  columns,
+  figures,
+  children,
+}: Props<Values>): ReactElement {
+  return (
+    <FormProvider {...form}>
+      <LiveCosts coster={book.coster} columns={columns}>
+        <FormScreen form={form} title={title} footer={figures}>
+          {children}
+        </FormScreen>
+      </LiveCosts>
+      {conflict && <ConflictSheet conflict={conflict} options={book.options} />}
+    </FormProvider>
+  );
+}
