@@ -5,7 +5,7 @@ declare module '../../navigation/routes' {
   interface Routes {
     Receipts: undefined;
     ReceiptCapture: undefined;
-    Receipt: { id: string };
+    Receipt: { id?: string } | undefined;
   }
 }
 
@@ -17,5 +17,15 @@ export const receiptsArea: Area = {
     tone: 'success',
     route: 'Receipts',
   },
-  screens: {},
+  screens: {
+    Receipts: { path: 'receipts', load: () => import('./ReceiptsScreen') },
+    ReceiptCapture: {
+      path: 'receipts/add',
+      load: () => import('./ReceiptCaptureScreen'),
+    },
+    Receipt: {
+      path: 'receipts/review/:id?',
+      load: () => import('./ReceiptScreen'),
+    },
+  },
 };
