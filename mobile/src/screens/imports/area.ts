@@ -1,9 +1,11 @@
+import type { ImportKind } from '@coffee-cart/core/contracts/imports';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { Area } from '../../navigation/area';
 
 declare module '../../navigation/routes' {
   interface Routes {
     Imports: undefined;
+    Import: { kind: ImportKind };
   }
 }
 
@@ -15,5 +17,8 @@ export const importsArea: Area = {
     tone: 'success',
     route: 'Imports',
   },
-  screens: {},
+  screens: {
+    Imports: { path: 'imports', load: () => import('./ImportsScreen') },
+    Import: { path: 'imports/:kind', load: () => import('./ImportScreen') },
+  },
 };
