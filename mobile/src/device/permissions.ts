@@ -1,4 +1,5 @@
-import { Linking, Platform } from 'react-native';
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
 import { confirm, inform } from '../components/overlays/dialog';
 
 const EXPLANATIONS = {

@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { choose } from '../components/overlays/dialog';
 import type { PickedImage } from '../device/image-types';
+import { useOnline } from '../offline/connection';
 import { colors } from '../theme';
 import { PhotoTile } from './PhotoTile';
 import { dropUpload, retryUploads, useUploadFailures } from './uploads';
 
 /** A photo on its way to the server, or stopped there with a retry. */
 export function UploadTile({ image }: { image: PickedImage }): ReactElement {
-  const failure = useUploadFailures((failures) => failures[image.id]);
+  const stopped = useUploadFailures((failures) => failures[image.id]);
+  const failure = useOnline() ? stopped : 'There is no connection.';
 
   async function offerRetry(): Promise<void> {
     if (!failure) return;

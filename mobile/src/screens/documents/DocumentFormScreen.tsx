@@ -4,24 +4,22 @@ import type {
 } from '@coffee-cart/core/contracts/documents';
 import { expiryProblem } from '@coffee-cart/core/documents';
 import { countOf } from '@coffee-cart/core/text';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import {
   createDocument,
   deleteDocument,
   updateDocument,
-  useDocument,
+  useDocuments,
 } from '../../api/documents';
-import { useWrite } from '../../api/use-write';
+import { recordIn } from '../../api/record-in';
 import { useBusiness } from '../../auth/account';
-import { Button } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useSaveForm } from '../../components/form/use-save-form';
-import { confirm } from '../../components/overlays/dialog';
 import { QueryScreen } from '../../components/QueryScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
@@ -58,22 +56,6 @@ function DocumentForm({
       back();
     },
   });
-  const remove = useWrite(deleteDocument, {
-    onSuccess: () => {
-      form.allowLeaving();
-      back();
-    },
-  });
-
-  async function askToDelete({ id, title }: BusinessDocument): Promise<void> {
-    const sure = await confirm({
-      title: `Delete “${title}”?`,
-      message: 'Its images are deleted with it.',
-      tone: 'danger',
-      confirmLabel: 'Delete',
-    });
-    if (sure) remove.mutate(id);
-  }
 
   const { control } = form;
   return (
@@ -100,13 +82,15 @@ function DocumentForm({
             label="Images"
             owner={{ ownerType: 'document', ownerId: document.id }}
           />
-          <Button
+          <DeleteButton
             label="Delete document"
-            icon={Trash}
-            variant="dangerText"
-            needsConnection
-            busy={remove.isPending}
-            onPress={() => askToDelete(document)}
+            question={`Delete “${document.title}”?`}
+            message="Its images are deleted with it."
+            remove={() => deleteDocument(document.id)}
+            onDeleted={() => {
+              form.allowLeaving();
+              back();
+            }}
           />
         </>
       ) : (
@@ -128,7 +112,7 @@ function DocumentForm({
 
 function SavedDocument({ id }: { id: string }): ReactElement {
   return (
-    <QueryScreen title="Document" query={useDocument(id)}>
+    <QueryScreen title="Document" query={recordIn(useDocuments(), id)}>
       {(document) => <DocumentForm key={id} document={document} />}
     </QueryScreen>
   );
