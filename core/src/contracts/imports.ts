@@ -65,10 +65,10 @@ export interface ImportChange {
 }
 
 export const IMPORT_ACTIONS = [
+  'error',
   'create',
   'update',
   'unchanged',
-  'error',
 ] as const;
 export type ImportAction = (typeof IMPORT_ACTIONS)[number];
 

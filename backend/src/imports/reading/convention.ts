@@ -16,9 +16,15 @@ export function byConvention<Convention extends string>(
   show: (value: string) => string,
 ): ColumnReader<string> {
   return (cells, { index, header, ask }) => {
-    const spellings = cells.map((cell) =>
-      cell === '' ? { value: undefined } : spell(cell),
-    );
+    // Columns repeat themselves, so each distinct cell is read once.
+    const known = new Map<Cell, Spelling<Convention>>([
+      ['', { value: undefined }],
+    ]);
+    const spellings = cells.map((cell) => {
+      const spelling = known.get(cell) ?? spell(cell);
+      known.set(cell, spelling);
+      return spelling;
+    });
     const proven = new Set(
       spellings.flatMap((spelling) =>
         'proves' in spelling && spelling.proves ? [spelling.proves] : [],

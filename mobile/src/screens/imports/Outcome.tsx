@@ -20,7 +20,7 @@ export function Outcome({ preview, filter, onFilter }: Props): ReactElement {
   const { counts, newVendors, costChanges } = preview;
   return (
     <>
-      {costChanges.length > 0 && <CostChanges changes={costChanges} />}
+      <CostChanges changes={costChanges} />
       {newVendors.length > 0 && (
         <Notice
           message={`Also adds ${listNames(newVendors)} to your vendors.`}

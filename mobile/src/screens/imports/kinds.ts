@@ -29,7 +29,7 @@ interface ImportSubject extends Subject {
 export const IMPORTS: Record<ImportKind, ImportSubject> = {
   inventory: {
     title: 'Stock and prices',
-    summary: 'A row for each item, with its pack and price',
+    summary: 'A row for each item',
     icon: Package,
     tone: 'blue',
     noun: 'item',
@@ -42,7 +42,7 @@ export const IMPORTS: Record<ImportKind, ImportSubject> = {
   },
   menu: {
     title: 'Menu and recipes',
-    summary: 'A row for each ingredient of a drink',
+    summary: 'A row for each ingredient',
     icon: Coffee,
     tone: 'orange',
     noun: 'recipe',
@@ -70,16 +70,16 @@ export const IMPORTS: Record<ImportKind, ImportSubject> = {
 export const EXPORTS: Record<ExportKind, Subject> = {
   inventory: {
     ...IMPORTS.inventory,
-    summary: 'Quantities, packs and unit costs',
+    summary: 'Quantities and costs',
   },
   recipes: {
     ...IMPORTS.menu,
     title: 'Recipes',
-    summary: 'Every drink and batch, line by line',
+    summary: 'Drinks and batches',
   },
   'costed-menu': {
     title: 'Costed menu',
-    summary: 'Cost, profit and margin of each size',
+    summary: 'Margins of each size',
     icon: Percent,
     tone: 'success',
   },
