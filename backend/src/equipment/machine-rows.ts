@@ -6,6 +6,7 @@ import type { CareSchedule } from '@coffee-cart/core/contracts/maintenance';
 import type { Cover, CoverTerm } from '@coffee-cart/core/contracts/warranty';
 import type { CalendarDate } from '@coffee-cart/core/dates';
 import {
+  coversEndingSoon,
   lastDayOf,
   nextDue,
   valueOn,
@@ -62,7 +63,7 @@ export const latestChange = jsonFirst(
 export const itsCovers = sql`${covers} where ${covers.equipmentId} = ${equipment.id}`;
 const itsSchedules = sql`${careSchedules} where ${careSchedules.equipmentId} = ${equipment.id}`;
 
-const { startDate, endDate, lengthMonths, isMain } = covers;
+const { kind, startDate, endDate, lengthMonths, isMain } = covers;
 const { title, every, period, mode, firstDue, latest } = scheduleFields;
 
 // Of covers and schedules, only what a machine's state is worked out from.
@@ -70,7 +71,10 @@ const equipmentFields = {
   record: jsonOf({ ...recordFields, photoKey: coverKeyOf(equipment.id) }),
   money: jsonOf(financeColumns),
   change: latestChange,
-  terms: jsonList({ startDate, endDate, lengthMonths, isMain }, itsCovers),
+  terms: jsonList(
+    { kind, startDate, endDate, lengthMonths, isMain },
+    itsCovers,
+  ),
   care: jsonList(
     { title, every, period, mode, firstDue, latest },
     itsSchedules,
@@ -134,13 +138,22 @@ export async function readEquipment(
       nextDue: nextDue(each, each.latest),
     }));
     const [first = null] = earliestFirst(tasks, (task) => task.nextDue);
+    const [ending] = earliestFirst(
+      coversEndingSoon(spans, asOf, business.expiryWarnDays),
+      (span) => span.lastDay,
+    );
+    const inService = status !== 'retired';
     const machine = Object.assign(
       record,
       {
         status,
         statusSince: change?.at ?? null,
         warrantyEnd: spans.find((span) => span.isMain)?.lastDay ?? null,
-        nextCare: status === 'retired' ? null : first,
+        endingCover:
+          inService && ending
+            ? { kind: ending.kind, lastDay: ending.lastDay }
+            : null,
+        nextCare: inService ? first : null,
       },
       warrantyOn(spans, asOf, business.expiryWarnDays),
     );

@@ -65,6 +65,8 @@ export interface Equipment
   warrantyState: WarrantyState;
   /** The last day of any cover. Null without one, and for a lifetime. */
   coveredUntil: CalendarDate | null;
+  /** The first cover to lapse within the warning days, unless retired. */
+  endingCover: Pick<CoverEnding, 'kind' | 'lastDay'> | null;
   /** The care that falls due first. Null for a retired machine. */
   nextCare: { title: string; nextDue: CalendarDate } | null;
 }

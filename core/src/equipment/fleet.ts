@@ -9,18 +9,16 @@ export interface FleetFilter {
   warrantyState?: WarrantyState;
   location?: string;
   careDue?: boolean;
+  coverEnding?: boolean;
 }
 
-export function hasCareDue(
-  { nextCare }: Equipment,
-  today: CalendarDate,
-): boolean {
+function hasCareDue({ nextCare }: Equipment, today: CalendarDate): boolean {
   return nextCare !== null && nextCare.nextDue <= today;
 }
 
 export function matchesFilter(
   machine: Equipment,
-  { status, warrantyState, location, careDue }: FleetFilter,
+  { status, warrantyState, location, careDue, coverEnding }: FleetFilter,
   today: CalendarDate,
 ): boolean {
   return (
@@ -30,7 +28,8 @@ export function matchesFilter(
         : machine.status === status)) &&
     (!warrantyState || machine.warrantyState === warrantyState) &&
     (!location || fold(machine.location ?? '') === fold(location)) &&
-    (!careDue || hasCareDue(machine, today))
+    (!careDue || hasCareDue(machine, today)) &&
+    (!coverEnding || machine.endingCover !== null)
   );
 }
 
@@ -39,7 +38,7 @@ function urgency(machine: Equipment, today: CalendarDate): number {
   if (machine.status === 'needs_repair') return 4;
   if (machine.status === 'in_repair') return 3;
   if (hasCareDue(machine, today)) return 2;
-  return machine.warrantyState === 'expiring' ? 1 : 0;
+  return machine.endingCover ? 1 : 0;
 }
 
 /** Broken, care due, cover ending, the rest, retired; ties keep their order. */

@@ -96,11 +96,16 @@ describe('a fleet', () => {
   const fleet: any[] = [
     { id: 'retired', status: 'retired', warrantyState: 'expiring' },
     { id: 'fine', location: 'Café cart', serial: 'AB-12 34' },
-    { id: 'expiring', warrantyState: 'expiring' },
+    { id: 'expiring', warrantyState: 'expiring', endingCover: {} },
     { id: 'due', nextCare: { nextDue: TODAY } },
     { id: 'away', status: 'in_repair' },
     { id: 'broken', status: 'needs_repair' },
-  ].map((machine) => ({ status: 'active', nextCare: null, ...machine }));
+  ].map((machine) => ({
+    status: 'active',
+    nextCare: null,
+    endingCover: null,
+    ...machine,
+  }));
   const ids = (machines) => machines.map(({ id }) => id).join(' ');
   const filtered = (filter) =>
     ids(fleet.filter((machine) => matchesFilter(machine, filter, TODAY)));
@@ -118,6 +123,7 @@ describe('a fleet', () => {
     );
     expect(filtered({ location: 'cafe CART' })).toBe('fine');
     expect(filtered({ careDue: true })).toBe('due');
+    expect(filtered({ coverEnding: true })).toBe('expiring');
   });
 
   it('finds a repeated serial however it was typed, but no blank one', () => {

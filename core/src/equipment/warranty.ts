@@ -7,7 +7,7 @@ import type {
 } from '../contracts/warranty';
 import { addDays, addMonths, expiryState, type CalendarDate } from '../dates';
 
-type Span = Pick<Cover, 'id' | 'kind' | 'startDate' | 'lastDay'>;
+type Span = Pick<Cover, 'kind' | 'startDate' | 'lastDay'>;
 
 export interface Warranty {
   warrantyState: WarrantyState;
@@ -43,12 +43,12 @@ export function termProblem(
   return null;
 }
 
-export function isInForce(cover: Span, day: CalendarDate): boolean {
+function isInForce(cover: Span, day: CalendarDate): boolean {
   return (cover.startDate ?? day) <= day && day <= (cover.lastDay ?? day);
 }
 
 export function coverageOn(
-  covers: readonly Span[],
+  covers: readonly (Span & Pick<Cover, 'id'>)[],
   day: CalendarDate,
 ): Coverage {
   const inForce = covers.filter((cover) => isInForce(cover, day));
@@ -64,7 +64,7 @@ export function coverageOn(
  * another cover ends carries it on; one that starts after a gap does not.
  */
 export function warrantyOn(
-  covers: readonly Pick<Span, 'startDate' | 'lastDay'>[],
+  covers: readonly Span[],
   day: CalendarDate,
   warnDays: number,
 ): Warranty {
@@ -96,10 +96,23 @@ export function coversThatLapse<T extends Span>(
 ): (T & { lastDay: CalendarDate })[] {
   return covers.filter((cover): cover is T & { lastDay: CalendarDate } => {
     if (cover.lastDay === null || cover.lastDay < today) return false;
-    const dayAfter = coverageOn(covers, addDays(cover.lastDay, 1));
-    return (
-      (paysForParts(cover.kind) && !dayAfter.parts) ||
-      (paysForLabour(cover.kind) && !dayAfter.labour)
+    const { kind, lastDay } = cover;
+    const after = covers.filter(
+      (other) => other !== cover && isInForce(other, addDays(lastDay, 1)),
+    );
+    return [paysForParts, paysForLabour].some(
+      (pays) => pays(kind) && !after.some((other) => pays(other.kind)),
     );
   });
+}
+
+/** Those of them that lapse within the business's warning days. */
+export function coversEndingSoon<T extends Span>(
+  covers: readonly T[],
+  today: CalendarDate,
+  warnDays: number,
+): (T & { lastDay: CalendarDate })[] {
+  return coversThatLapse(covers, today).filter(
+    ({ lastDay }) => expiryState(lastDay, today, warnDays) === 'expiring',
+  );
 }

@@ -26,6 +26,7 @@ import type {
   SaveCover,
 } from '@coffee-cart/core/contracts/warranty';
 import {
+  queryOptions,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -52,11 +53,18 @@ export const fetchEquipment = (id: string): Promise<EquipmentDetail> =>
 export const fetchAllLogs = (id: string): Promise<MaintenanceLog[]> =>
   api.list(`${machinePath(id)}/logs`);
 
+export const equipmentListQuery = queryOptions({
+  queryKey: [...equipmentKeys.all, 'list'],
+  queryFn: () => api.list<Equipment>('/equipment'),
+});
+
+export const upcomingQuery = queryOptions({
+  queryKey: [...equipmentKeys.all, 'upcoming'],
+  queryFn: () => api.get<EquipmentUpcoming>('/equipment/upcoming'),
+});
+
 export const useEquipmentList = (): UseQueryResult<Equipment[]> =>
-  useQuery({
-    queryKey: [...equipmentKeys.all, 'list'],
-    queryFn: () => api.list<Equipment>('/equipment'),
-  });
+  useQuery(equipmentListQuery);
 
 export const useEquipment = (id: string): UseQueryResult<EquipmentDetail> =>
   useQuery({
@@ -65,10 +73,7 @@ export const useEquipment = (id: string): UseQueryResult<EquipmentDetail> =>
   });
 
 export const useUpcoming = (): UseQueryResult<EquipmentUpcoming> =>
-  useQuery({
-    queryKey: [...equipmentKeys.all, 'upcoming'],
-    queryFn: () => api.get<EquipmentUpcoming>('/equipment/upcoming'),
-  });
+  useQuery(upcomingQuery);
 
 export const useFleetTotals = (): UseQueryResult<FleetTotals> =>
   useQuery({

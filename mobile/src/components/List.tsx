@@ -21,7 +21,8 @@ interface Props<T> extends Pick<
   renderItem: (item: T, index: number) => ReactElement | null;
   /** By default, the item's `id`. */
   keyOf?: (item: T, index: number) => string;
-  empty: EmptyStateProps;
+  /** Left out where the header is a whole page by itself. */
+  empty?: EmptyStateProps;
   /** Scrolls with the rows: a search box, filters, a summary. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -51,7 +52,11 @@ export function List<T>({
       ListHeaderComponent={header ? <Stack gap="sm">{header}</Stack> : null}
       ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}
       ListEmptyComponent={
-        waiting ? <QueryStatus query={query} /> : <EmptyState {...empty} />
+        waiting ? (
+          <QueryStatus query={query} />
+        ) : (
+          empty && <EmptyState {...empty} />
+        )
       }
       refreshControl={useRefreshControl()}
       initialNumToRender={10}

@@ -28,6 +28,7 @@ interface Props {
   card?: boolean;
   stripe?: Tone;
   'aria-label'?: string;
+  'aria-expanded'?: boolean;
   testID?: string;
 }
 

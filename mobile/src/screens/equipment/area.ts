@@ -6,6 +6,7 @@ declare module '../../navigation/routes' {
     Equipment: { show?: 'down' | 'care' | 'expiring' } | undefined;
     EquipmentDetail: { id: string };
     EquipmentForm: { id?: string } | undefined;
+    FleetCosts: undefined;
     ReportFault: { equipmentId?: string } | undefined;
   }
 }
@@ -18,5 +19,25 @@ export const equipmentArea: Area = {
     tone: 'primary',
     route: 'Equipment',
   },
-  screens: {},
+  screens: {
+    Equipment: { path: 'equipment', load: () => import('./EquipmentScreen') },
+    EquipmentForm: {
+      path: 'equipment/edit/:id?',
+      audience: 'owners',
+      load: () => import('./EquipmentFormScreen'),
+    },
+    FleetCosts: {
+      path: 'equipment/costs',
+      audience: 'owners',
+      load: () => import('./FleetCostsScreen'),
+    },
+    ReportFault: {
+      path: 'equipment/report',
+      load: () => import('./ReportFaultScreen'),
+    },
+    EquipmentDetail: {
+      path: 'equipment/:id',
+      load: () => import('./EquipmentDetailScreen'),
+    },
+  },
 };

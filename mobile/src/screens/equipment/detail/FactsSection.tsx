@@ -1,0 +1,62 @@
+import { formatDate } from '@coffee-cart/core/dates';
+import {
+  VALUE_BASIS_LABELS,
+  withSameSerial,
+} from '@coffee-cart/core/equipment';
+import { listNames } from '@coffee-cart/core/text';
+import type { ReactElement } from 'react';
+import { useEquipmentList } from '../../../api/equipment';
+import { useMoney } from '../../../auth/account';
+import { Card } from '../../../components/Card';
+import { KeyValue } from '../../../components/KeyValue';
+import { Notice } from '../../../components/Notice';
+import { Section } from '../../../components/Section';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import type { MachineProps } from '../editing';
+
+/** The record itself. What is not known takes no room. */
+export function FactsSection({
+  machine,
+}: Pick<MachineProps, 'machine'>): ReactElement | null {
+  const { money } = useMoney();
+  const twins = withSameSerial(useEquipmentList().data ?? [], machine);
+  const { purchaseDate, purchasePrice, value, valueBasis, notes } = machine;
+  const facts = Object.entries({
+    Make: machine.make,
+    Model: machine.model,
+    'Serial number': machine.serial,
+    Category: machine.category,
+    Location: machine.location,
+    Bought: purchaseDate && formatDate(purchaseDate),
+    'Bought from': machine.vendorName,
+    'Purchase price': purchasePrice && money(purchasePrice),
+  }).filter(([, fact]) => fact);
+  if (facts.length === 0 && !notes && !value) return null;
+  return (
+    <Section title="Details">
+      <Card>
+        {facts.map(([label, fact]) => (
+          <KeyValue key={label} label={label} value={fact} />
+        ))}
+        {valueBasis && (
+          <KeyValue label="Value today">
+            <Stack gap="none" align="flex-end">
+              <Text variant="strong">{money(value)}</Text>
+              <Text variant="caption" tone="muted">
+                {VALUE_BASIS_LABELS[valueBasis]}
+              </Text>
+            </Stack>
+          </KeyValue>
+        )}
+        {twins.length > 0 && (
+          <Notice
+            tone="warning"
+            message={`Same serial number as ${listNames(twins.map(({ name }) => name))}.`}
+          />
+        )}
+        {notes ? <Text selectable>{notes}</Text> : null}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Equipment } from '@coffee-cart/core/contracts/equipment';
+import { describeDay } from '@coffee-cart/core/dates';
+import {
+  COVER_LABELS,
+  dueState,
+  STATUS_LABELS,
+  WARRANTY_LABELS,
+} from '@coffee-cart/core/equipment';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMoney, useToday } from '../../../auth/account';
+import { Card } from '../../../components/Card';
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useNav } from '../../../navigation/use-nav';
+import { Thumbnail } from '../../../photos';
+import { space } from '../../../theme';
+import { describeMachine, DUE_TONES, STATUS_TONES } from '../looks';
+import { useQueuedFaults } from '../queued';
+
+interface Props {
+  machine: Equipment;
+  /** When the list was read. */
+  dataUpdatedAt: number;
+}
+
+export const MachineRow = memo(function MachineRow({
+  machine,
+  dataUpdatedAt,
+}: Props): ReactElement {
+  const { open } = useNav();
+  const today = useToday();
+  const { money } = useMoney();
+  const { id, nextCare, warrantyState, endingCover, value } = machine;
+  const isReported = useQueuedFaults({ dataUpdatedAt }, id).length > 0;
+  const status =
+    isReported && machine.status === 'active' ? 'needs_repair' : machine.status;
+  const care = nextCare && dueState(nextCare.nextDue, today);
+  return (
+    <Card
+      stripe={STATUS_TONES[status]}
+      onPress={() => open('EquipmentDetail', { id })}
+      style={styles.card}
+    >
+      <Row gap="md">
+        <Thumbnail
+          photoKey={machine.photoKey}
+          icon={Wrench}
+          tone={status === 'retired' ? 'muted' : 'primary'}
+        />
+        <Stack grow gap="none">
+          <Text variant="strong">{machine.name}</Text>
+          <Text variant="small" tone="muted">
+            {describeMachine(machine) || machine.serial}
+          </Text>
+        </Stack>
+        {value && status !== 'retired' ? (
+          <Text variant="label" tone="muted" numeric style={styles.value}>
+            {money(value)}
+          </Text>
+        ) : null}
+      </Row>
+      <Row wrap gap="xs">
+        <Pill label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+        {care && care !== 'upcoming' && (
+          <Pill
+            label={care === 'due' ? 'Care due' : 'Care overdue'}
+            tone={DUE_TONES[care]}
+            icon={CalendarClock}
+          />
+        )}
+        {endingCover && (
+          <Pill
+            icon={ShieldAlert}
+            tone="warning"
+            label={`${COVER_LABELS[endingCover.kind]} ends ${describeDay(endingCover.lastDay, today)}`}
+          />
+        )}
+        {!endingCover && status !== 'retired' && warrantyState !== 'none' && (
+          <Pill
+            icon={warrantyState === 'expired' ? ShieldOff : ShieldCheck}
+            tone={warrantyState === 'expired' ? 'muted' : 'primary'}
+            label={WARRANTY_LABELS[warrantyState]}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingVertical: space.md },
+  value: { flexShrink: 0 },
+});
