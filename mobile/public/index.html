@@ -29,7 +29,8 @@
       #root:empty {
         background: #0f4c81 url('/app/icon.svg') center / 128px no-repeat;
       }
-      :focus-visible {
+      /* A text field's frame draws its own ring. */
+      :focus-visible:where(:not(input, textarea)) {
         outline: 2px solid #3b82f6;
         outline-offset: -2px;
       }

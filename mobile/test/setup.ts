@@ -34,7 +34,11 @@ jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(() => null),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
-// Reminders read on their own, which would blur what a screen requests.
+// These read on their own, which would blur what a screen requests.
+jest.mock('../src/offline/KeepReady', () => ({
+  __esModule: true,
+  default: () => null,
+}));
 jest.mock('../src/reminders/Reminders', () => ({
   __esModule: true,
   default: () => null,

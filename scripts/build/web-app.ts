@@ -8,6 +8,18 @@ import { EXPO_CLI, EXPO_ENVIRONMENT, runNode } from '../support/run';
 const DIST = 'mobile/dist';
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|webmanifest)$/;
 
+/** The app loads Metro's common chunk itself, after drawing its first screen. */
+async function deferSharedCode(): Promise<void> {
+  const page = await readFile(`${DIST}/index.html`, 'utf8');
+  await writeFile(
+    `${DIST}/index.html`,
+    page.replace(
+      /<script src="([^"]*__common[^"]*)"[^>]*><\/script>/,
+      '<meta name="shared-code" content="$1">',
+    ),
+  );
+}
+
 /** Tells the service worker what to keep for offline use, and when to renew. */
 async function describeBuild(buildId: string): Promise<void> {
   const urls = filesIn(DIST).map(
@@ -33,6 +45,7 @@ export async function buildWebApp(buildId: string): Promise<void> {
     folder: 'mobile',
     environment: EXPO_ENVIRONMENT,
   });
+  await deferSharedCode();
   await describeBuild(buildId);
   await Promise.all(
     filesIn(DIST)

@@ -14,7 +14,7 @@ import { enqueue, useQueued } from '../offline/outbox';
 import { isUnsent } from '../offline/queue-entry';
 import { api } from './client';
 
-const TICK = 'checklist.tick';
+export const TICK = 'checklist.tick';
 
 /** So that two people working one list see each other's ticks. */
 const LIVE_REFRESH_MS = 10_000;

@@ -3,14 +3,19 @@ import { signOut, useMe } from '../api/account';
 import { Button } from '../components/Button';
 import { Loading } from '../components/Loading';
 import { QueryStatus } from '../components/QueryView';
+import { loadSharedCode } from '../device/page';
 import { SignInScreen } from '../screens/sign-in/SignInScreen';
 import { WelcomeFrame } from '../screens/sign-in/WelcomeFrame';
 import { useSession } from './session';
 import { useSignInLink } from './sign-in-link';
 
-const Workspace = lazy(() => import('../navigation/Workspace'));
-const CreateBusinessScreen = lazy(
-  () => import('../screens/sign-in/CreateBusinessScreen'),
+const Workspace = lazy(() =>
+  loadSharedCode().then(() => import('../navigation/Workspace')),
+);
+const CreateBusinessScreen = lazy(() =>
+  loadSharedCode().then(
+    () => import('../screens/sign-in/CreateBusinessScreen'),
+  ),
 );
 
 function SignedIn({ token }: { token: string }): ReactElement {

@@ -16,6 +16,7 @@ export function Figures({
 }: {
   figures: readonly Figure[];
 }): ReactElement {
+  const long = figures.some(({ value }) => value.length > 8);
   return (
     <Row wrap align="stretch">
       {figures.map(({ label, value, tone }) => (
@@ -27,7 +28,7 @@ export function Figures({
           style={styles.tile}
         >
           <Text
-            variant={value.length > 8 ? 'section' : 'subtitle'}
+            variant={long ? 'section' : 'subtitle'}
             tone={tone}
             align="center"
             numeric

@@ -16,3 +16,6 @@ export function guardPage(): () => void {
 
 /** On a phone the build itself holds the font and the offline copy. */
 export function preparePage(): void {}
+
+/** A phone's bundle is one file, so there is nothing more to load. */
+export async function loadSharedCode(): Promise<void> {}

@@ -23,8 +23,32 @@ export function preparePage(): void {
       display: 'swap',
     }),
   );
+  // Started early, so that it has arrived by the time a code is typed.
+  loadSharedCode().catch(console.warn);
   // Browsers offer service workers only over https and on localhost.
   if (!__DEV__ && window.isSecureContext) {
     navigator.serviceWorker?.register('/app/sw.js').catch(console.warn);
   }
+}
+
+let sharedCode: Promise<void> | undefined;
+
+/**
+ * Loads the code that lazy screens share, which the build takes out of the
+ * page because signing in needs none of it. The dev server leaves it in.
+ */
+export function loadSharedCode(): Promise<void> {
+  return (sharedCode ??= new Promise((resolve, reject) => {
+    const src = document.querySelector<HTMLMetaElement>(
+      'meta[name="shared-code"]',
+    )?.content;
+    if (!src) return resolve();
+    const script = Object.assign(document.createElement('script'), { src });
+    script.onload = () => resolve();
+    script.onerror = () => {
+      sharedCode = undefined;
+      reject(new Error('The app could not be loaded. Check your connection.'));
+    };
+    document.head.append(script);
+  }));
 }

@@ -18,6 +18,8 @@ import { Sidebar } from './Sidebar';
 
 const Reminders = lazy(() => import('../reminders/Reminders'));
 
+const KeepReady = lazy(() => import('../offline/KeepReady'));
+
 const THEME = {
   ...DefaultTheme,
   colors: {
@@ -60,6 +62,7 @@ export default function Workspace({ member, business }: Account): ReactElement {
         </View>
         <Suspense>
           <Reminders />
+          <KeepReady />
         </Suspense>
       </NavigationContainer>
     </AccountProvider>

@@ -1,8 +1,9 @@
 import type { Role } from '@coffee-cart/core/permissions';
-import type {
-  LinkingOptions,
-  NavigatorScreenParams,
-  ParamListBase,
+import {
+  getPathFromState,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+  type ParamListBase,
 } from '@react-navigation/native';
 import { takeDestination } from '../auth/sign-in-link';
 import { screensFor } from './registry';
@@ -25,6 +26,9 @@ export function linkingFor(role: Role): LinkingOptions<RootParams> {
       const path = takeDestination();
       return path && SCHEME + path;
     },
+    // Home needs its slash to stay within the service worker's scope.
+    getPathFromState: (state, config) =>
+      getPathFromState(state, config).replace(/^\/app$/, '/app/'),
     config: {
       path: 'app',
       // Home sits under any linked screen, so Back always has somewhere to go.

@@ -1,8 +1,9 @@
 import type { Home } from '@coffee-cart/core/contracts/home';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../auth/account';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
@@ -12,9 +13,12 @@ import { useNav } from '../../navigation/use-nav';
 import { colors, radius, space, tones } from '../../theme';
 import { concernsOf } from './attention';
 
+const SHOWN_AT_FIRST = 4;
+
 export function AttentionCard({ home }: { home: Home }): ReactElement {
   const concerns = concernsOf(home, useToday());
   const { open } = useNav();
+  const [expanded, setExpanded] = useState(false);
   if (concerns.length === 0) {
     return (
       <ListRow
@@ -26,9 +30,11 @@ export function AttentionCard({ home }: { home: Home }): ReactElement {
       />
     );
   }
+  const shown = expanded ? concerns : concerns.slice(0, SHOWN_AT_FIRST);
+  const hidden = concerns.length - shown.length;
   return (
     <Card rows title="Needs attention">
-      {concerns.map(({ title, detail, tone, action, to }) => (
+      {shown.map(({ title, detail, tone, action, to }) => (
         <Touchable key={title} onPress={() => open(...to)} style={styles.row}>
           <View
             style={[styles.stripe, { backgroundColor: tones[tone].bright }]}
@@ -46,6 +52,14 @@ export function AttentionCard({ home }: { home: Home }): ReactElement {
           </View>
         </Touchable>
       ))}
+      {hidden > 0 && (
+        <Button
+          label={`Show ${hidden} more`}
+          variant="text"
+          compact
+          onPress={() => setExpanded(true)}
+        />
+      )}
     </Card>
   );
 }

@@ -35,7 +35,7 @@ const STEPS: Step[] = [
     title: 'Cost a drink',
     why: 'See what it costs to make, and its margin',
     icon: Coffee,
-    to: ['Menu'],
+    to: ['DrinkForm'],
     isDone: ({ menu }) => menu.drinkCount > 0,
   },
   {

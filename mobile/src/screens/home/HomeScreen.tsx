@@ -16,6 +16,7 @@ import { FirstSteps } from './FirstSteps';
 import { HomeFrame } from './HomeFrame';
 import { PinnedNotes } from './PinnedNotes';
 import { Shortcuts, type TileCounts } from './Shortcuts';
+import { useChecklistProgress } from './use-checklist-progress';
 
 function countsOf({ equipment, stock, documents, menu }: Home): TileCounts {
   return {
@@ -38,7 +39,6 @@ function Overview({ home }: { home: Home }): ReactElement {
   const today = useToday();
   const isOwner = useIsOwner();
   const {
-    checklists,
     dailyLog,
     equipment,
     stock,
@@ -46,6 +46,7 @@ function Overview({ home }: { home: Home }): ReactElement {
     events: { next },
     notes,
   } = home;
+  const checklists = useChecklistProgress();
   const hasThingsToWatch =
     stock.itemCount + equipment.count + documents.items.length > 0;
   return (
@@ -55,7 +56,7 @@ function Overview({ home }: { home: Home }): ReactElement {
         checklists={checklists}
         logWritten={dailyLog.log?.date === today}
       />
-      {hasThingsToWatch && <AttentionCard home={home} />}
+
       {equipment.count > 0 && (
         <Button
           label="Report a fault"
@@ -64,6 +65,7 @@ function Overview({ home }: { home: Home }): ReactElement {
           onPress={() => open('ReportFault')}
         />
       )}
+      {hasThingsToWatch && <AttentionCard home={home} />}
       {next && (
         <Section title="Next event">
           <ListRow

@@ -11,6 +11,7 @@ export const homeArea: Area = {
   audience: 'staff',
   screens: {
     Home: { path: '', load: () => import('./HomeScreen') },
+    Today: { path: 'today', load: () => import('./TodayScreen') },
     NotFound: { path: '*', load: () => import('./NotFoundScreen') },
   },
 };

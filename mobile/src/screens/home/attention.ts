@@ -125,7 +125,7 @@ function thinMargins({
     ),
     tone: 'orange',
     action: 'Review',
-    to: ['Menu'],
+    to: ['Menu', { show: 'below_target' }],
   };
 }
 
