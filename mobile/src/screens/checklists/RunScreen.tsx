@@ -9,21 +9,20 @@ import {
   type LiveRun,
 } from '../../api/checklists';
 import { recordIn } from '../../api/record-in';
-import { useBusiness, useIsOwner, useToday } from '../../auth/account';
+import { useIsOwner, useToday } from '../../auth/account';
 import { Card } from '../../components/Card';
 import { CheckRow } from '../../components/CheckRow';
 import { Notice } from '../../components/Notice';
-import { Pill } from '../../components/Pill';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
 import { useOnline } from '../../offline/connection';
-import { describeTick, RunSummary } from './RunSummary';
+import { RunSummary } from './RunSummary';
+import { Ticker } from './Ticker';
 
 function Run({ run }: { run: LiveRun }): ReactElement {
   const { templateId: id, date, steps, ticks, unsent } = run;
-  const { timeZone } = useBusiness();
   const today = useToday();
   const online = useOnline();
   const { open } = useNav();
@@ -58,11 +57,13 @@ function Run({ run }: { run: LiveRun }): ReactElement {
             <CheckRow
               key={step}
               label={step}
-              detail={tick && describeTick(tick, timeZone)}
               checked={Boolean(tick)}
               disabled={isOver}
               trailing={
-                !online && unsent.includes(step) && <Pill label="Pending" />
+                <Ticker
+                  tick={tick}
+                  pending={!online && unsent.includes(step)}
+                />
               }
               onChange={(checked) => tickStep(run, step, checked)}
             />

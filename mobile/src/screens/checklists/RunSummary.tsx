@@ -1,8 +1,5 @@
 import { progressOf } from '@coffee-cart/core/checklists';
-import type {
-  ChecklistRun,
-  Tick,
-} from '@coffee-cart/core/contracts/checklists';
+import type { ChecklistRun } from '@coffee-cart/core/contracts/checklists';
 import { formatTime, wallClockAt } from '@coffee-cart/core/dates';
 import { countOf } from '@coffee-cart/core/text';
 import type { ReactElement } from 'react';
@@ -15,14 +12,6 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { Tone } from '../../theme';
 import { KINDS } from './kinds';
-
-/** `Sam Lee, 6:15 AM`. */
-export function describeTick(
-  { memberName, at }: Omit<Tick, 'memberId'>,
-  timeZone: string,
-): string {
-  return `${memberName}, ${formatTime(wallClockAt(at, timeZone).time)}`;
-}
 
 function statusOf(
   run: ChecklistRun,
@@ -49,7 +38,7 @@ export function RunSummary({ run }: { run: ChecklistRun }): ReactElement {
           <Text variant="strong">{run.name}</Text>
           <Text variant="small" tone="muted">
             {memberName && at
-              ? describeTick({ memberName, at }, timeZone)
+              ? `${memberName}, ${formatTime(wallClockAt(at, timeZone).time)}`
               : `${done} of ${countOf(total, 'step')}`}
           </Text>
         </Stack>

@@ -12,7 +12,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 
 const TITLES: Record<MovementReason, [gain: string, loss?: string]> = {
-  opening: ['Opening stock'],
+  opening: ['First entered'],
   adjustment: ['Added', 'Taken'],
   count: ['Counted'],
   receipt: ['Bought', 'Receipt corrected'],
@@ -46,8 +46,8 @@ export function MovementRow({
   return (
     <ListRow
       card
-      title={exact(asked).lt(0) ? loss : gain}
-      subtitle={`${memberName} · ${formatInstant(at, timeZone)}`}
+      title={`${exact(asked).lt(0) ? loss : gain} by ${memberName}`}
+      subtitle={formatInstant(at, timeZone)}
       trailing={
         <Stack gap="none" align="flex-end">
           {reason !== 'unit_change' && (

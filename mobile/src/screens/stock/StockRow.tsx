@@ -2,6 +2,7 @@ import type { InventoryItem } from '@coffee-cart/core/contracts/inventory';
 import { stockState } from '@coffee-cart/core/stock';
 import Package from 'lucide-react-native/icons/package';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useLevel } from '../../api/inventory';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
@@ -10,6 +11,9 @@ import { useOnline } from '../../offline/connection';
 import { Thumbnail } from '../../photos';
 import { Stepper } from './Stepper';
 import { STOCK_LOOKS } from './stock-look';
+
+/** On a narrower phone the name needs the space. */
+const ROOM_FOR_A_PICTURE = 380;
 
 interface Props {
   /** From `useInventory`, with that query's `dataUpdatedAt`. */
@@ -21,6 +25,7 @@ export const StockRow = memo(function StockRow({ item: read, readAt }: Props) {
   const { item, waiting } = useLevel(read, readAt);
   const { open } = useNav();
   const online = useOnline();
+  const roomy = useWindowDimensions().width >= ROOM_FOR_A_PICTURE;
   const { label, tone } = STOCK_LOOKS[stockState(item)];
   return (
     <ListRow
@@ -28,12 +33,14 @@ export const StockRow = memo(function StockRow({ item: read, readAt }: Props) {
       stripe={tone}
       title={item.name}
       leading={
-        <Thumbnail
-          photoKey={item.photoKey}
-          icon={Package}
-          tone={tone}
-          size={36}
-        />
+        roomy && (
+          <Thumbnail
+            photoKey={item.photoKey}
+            icon={Package}
+            tone={tone}
+            size={36}
+          />
+        )
       }
       onPress={() => open('StockItem', { id: item.id })}
       actions={<Stepper item={item} />}

@@ -1,0 +1,53 @@
+import { blankRun } from '@coffee-cart/core/checklists';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../../api/query-client';
+import { page, renderApp } from '../../../test/render-app';
+
+const opening = {
+  id: 'o',
+  kind: 'open' as const,
+  name: 'Opening',
+  steps: ['Water', 'Power'],
+};
+const replies = {
+  'GET /checklists': page([opening]),
+  'GET /checklist-runs': ({ params }: any) =>
+    page([blankRun(opening, params.date)]),
+  'POST /checklists/o/ticks': {},
+  'PATCH /checklists/o': opening,
+};
+
+it('runs a list on a morning that has never been read, and sends the ticks later', async () => {
+  const app = await renderApp('checklists', { as: 'employee', replies });
+  const card = await screen.findByText('0 of 2 steps');
+  await app.goOffline();
+  queryClient.removeQueries({ queryKey: ['checklist-runs'] });
+  fireEvent.press(card);
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Water/ }));
+  fireEvent.press(screen.getByRole('checkbox', { name: /Power/ }));
+  expect(screen.getByText('Complete')).toBeVisible();
+  expect(screen.getAllByText('Pending')).toHaveLength(2);
+
+  await app.goOnline();
+  const sent = () =>
+    app.server.sent('POST /checklists/o/ticks').map(({ body }) => body.step);
+  await waitFor(() => expect(sent()).toEqual(['Water', 'Power']));
+});
+
+it('refuses a repeated step, and drops a blank one', async () => {
+  const app = await renderApp('checklists/edit/o', { replies });
+  fireEvent.changeText(await screen.findByLabelText('Step 2'), 'water ');
+  fireEvent.press(screen.getByText('Save'));
+  expect(
+    await screen.findByText('This step is already in the list'),
+  ).toBeVisible();
+
+  fireEvent.changeText(screen.getByLabelText('Step 2'), '');
+  fireEvent.press(screen.getByText('Save'));
+  await waitFor(() =>
+    expect(app.server.sent('PATCH /checklists/o')[0]?.body).toEqual({
+      steps: ['Water'],
+    }),
+  );
+});
