@@ -35,6 +35,7 @@ import { PriceFields } from './fields/PriceFields';
 import { UnitField } from './fields/UnitField';
 import { UnitSizesField } from './fields/UnitSizesField';
 import { changesTo, itemValues, NEW_ITEM, toItem } from './item-values';
+import { noteChange } from './last-change';
 import { UnitChange } from './UnitChange';
 
 function ItemForm({ saved }: { saved?: InventoryItem }): ReactElement {
@@ -48,9 +49,10 @@ function ItemForm({ saved }: { saved?: InventoryItem }): ReactElement {
       item
         ? updateItem(item.id, changesTo(item, values))
         : createItem(toItem(values)),
-    onSaved: ({ id, name }) => {
-      attachPhotos({ ownerType: 'inventory', ownerId: id }, photos);
-      if (!item) toast(`${name} added`, { tone: 'success' });
+    onSaved: (after) => {
+      attachPhotos({ ownerType: 'inventory', ownerId: after.id }, photos);
+      if (item) noteChange({ before: item, after });
+      else toast(`${after.name} added`, { tone: 'success' });
       back();
     },
   });

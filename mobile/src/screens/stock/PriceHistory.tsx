@@ -18,6 +18,7 @@ import { ListRow } from '../../components/ListRow';
 import { confirm } from '../../components/overlays/dialog';
 import { Pill } from '../../components/Pill';
 import { Stack } from '../../components/Stack';
+import { noteChange } from './last-change';
 
 const FIRST_SHOWN = 3;
 const MORE_SHOWN = 20;
@@ -51,7 +52,7 @@ export function PriceHistory({ item, prices }: Props): ReactElement {
   const { currency } = useBusiness();
   const vendors = useVendors().data;
   const [shown, setShown] = useState(FIRST_SHOWN);
-  const removal = useWrite(deletePrice);
+  const removal = useWrite(deletePrice, { onSuccess: () => noteChange(null) });
   const costs = prices.map(({ pack }) => unitCostOf({ ...item, pack }));
   const points = prices
     .flatMap(({ date }, index) => {

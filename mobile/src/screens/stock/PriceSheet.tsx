@@ -1,5 +1,5 @@
 import type { InventoryItem } from '@coffee-cart/core/contracts/inventory';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { addPrice, updateItem } from '../../api/inventory';
 import { useToday } from '../../auth/account';
@@ -12,6 +12,7 @@ import {
 import { VendorField } from '../vendors/VendorField';
 import { PriceFields } from './fields/PriceFields';
 import { packFrom, pricedValues } from './fields/values';
+import { noteChange } from './last-change';
 
 interface Props {
   item: InventoryItem;
@@ -20,6 +21,7 @@ interface Props {
 
 export function PriceSheet({ item, onClose }: Props): ReactElement {
   const today = useToday();
+  const [before] = useState(item);
   const form = useSaveForm({
     defaultValues: {
       ...pricedValues(item),
@@ -37,7 +39,10 @@ export function PriceSheet({ item, onClose }: Props): ReactElement {
         vendorId: values.vendorId,
       });
     },
-    onSaved: onClose,
+    onSaved: (after) => {
+      noteChange({ before, after });
+      onClose();
+    },
   });
   return (
     <FormProvider {...form}>

@@ -35,7 +35,10 @@ export function UnitChange({
     const converted = itemValues(item, { unit, densityGPerMl, unitSizes });
     for (const fields of IN_STOCK_UNITS) {
       if (fields.every((field) => getValues(field) === shown.current[field])) {
-        for (const field of fields) setValue(field, converted[field]);
+        for (const field of fields) {
+          if (converted[field] !== getValues(field))
+            setValue(field, converted[field]);
+        }
       }
     }
     shown.current = converted;
