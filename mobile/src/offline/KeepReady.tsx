@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { checklistsQuery, runsQuery } from '../api/checklists';
+import { equipmentListQuery, upcomingQuery } from '../api/equipment';
 import { inventoryQuery } from '../api/inventory';
 import { batchesQuery, drinksQuery, optionsQuery } from '../api/menu';
 import { queryClient } from '../api/query-client';
@@ -20,6 +21,8 @@ export default function KeepReady(): null {
       void queryClient.prefetchQuery(inventoryQuery);
       void queryClient.prefetchQuery(checklistsQuery);
       void queryClient.prefetchQuery(runsQuery(today));
+      void queryClient.prefetchQuery(equipmentListQuery);
+      void queryClient.prefetchQuery(upcomingQuery);
       void queryClient.prefetchQuery(drinksQuery);
       void queryClient.prefetchQuery(batchesQuery);
       void queryClient.prefetchQuery(optionsQuery);

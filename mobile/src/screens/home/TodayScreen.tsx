@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useNav } from '../../navigation/use-nav';
 import { TodaysChecklists } from '../checklists/TodaysChecklists';
+import { DueCare } from '../equipment/DueCare';
 import { StockRow } from '../stock/StockRow';
 import { useLowFilter } from '../stock/use-low-filter';
 
@@ -82,6 +83,7 @@ export default function TodayScreen(): ReactElement {
   return (
     <Screen title="Today" subtitle={formatDate(useToday(), 'long')}>
       <TodaysChecklists />
+      <DueCare />
       <LowStock />
       <TodaysLog />
     </Screen>
