@@ -2,6 +2,7 @@ import { afterAdjusting } from '@coffee-cart/core/stock';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { page, refusal, renderApp } from '../../../test/render-app';
+import { press } from '../../../test/user';
 
 const item = (fields: object) => ({
   category: '',
@@ -50,9 +51,6 @@ async function openStock(path: string, as: 'owner' | 'employee' = 'owner') {
     },
   });
 }
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function chooseUnit(name: string) {
   await press(/^Unit: /);
