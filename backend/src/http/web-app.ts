@@ -18,13 +18,16 @@ export function serveWebApp(app: NestExpressApplication): void {
     enableBrotli: true,
     orderPreference: ['br'],
     serveStatic: {
-      setHeaders: (response, path) =>
+      setHeaders: (response, path) => {
+        // Home's address is /app, which lies just outside the worker's folder.
+        response.setHeader('Service-Worker-Allowed', '/app');
         response.setHeader(
           'Cache-Control',
           HASHED_FILE.test(path)
             ? 'public, max-age=31536000, immutable'
             : 'no-cache',
-        ),
+        );
+      },
     },
   });
   app.use('/app', toIndex, files);

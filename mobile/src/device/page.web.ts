@@ -27,7 +27,9 @@ export function preparePage(): void {
   loadSharedCode().catch(console.warn);
   // Browsers offer service workers only over https and on localhost.
   if (!__DEV__ && window.isSecureContext) {
-    navigator.serviceWorker?.register('/app/sw.js').catch(console.warn);
+    navigator.serviceWorker
+      ?.register('/app/sw.js', { scope: '/app' })
+      .catch(console.warn);
   }
 }
 

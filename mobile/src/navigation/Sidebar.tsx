@@ -14,7 +14,7 @@ import { useTodayCount } from '../screens/home/use-today-count';
 import { colors, radius, sizes, space } from '../theme';
 import type { Tile } from './area';
 import { areaOf, tilesFor } from './registry';
-import { isTab, TABS, type TabName } from './routes';
+import { isTab, type TabName } from './routes';
 import { SLOT_ICONS, withCount } from './slots';
 import { toTab } from './use-nav';
 
@@ -31,9 +31,9 @@ const slot = (route: TabName): Entry => ({
   route,
 });
 
-/** An area replaces whatever is open, with the bottom slots left under it. */
+/** Goes back to an area that is already open, so the stack stays short. */
 const toArea = (name: string): NavigationAction =>
-  CommonActions.reset({ index: 1, routes: [{ name: TABS }, { name }] });
+  CommonActions.navigate(name, undefined, { pop: true });
 
 export function Sidebar({ current, dispatch }: Props): ReactElement {
   const { top } = useSafeAreaInsets();

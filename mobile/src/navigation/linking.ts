@@ -1,9 +1,8 @@
 import type { Role } from '@coffee-cart/core/permissions';
-import {
-  getPathFromState,
-  type LinkingOptions,
-  type NavigatorScreenParams,
-  type ParamListBase,
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+  ParamListBase,
 } from '@react-navigation/native';
 import { takeDestination } from '../auth/sign-in-link';
 import { screensFor } from './registry';
@@ -26,9 +25,7 @@ export function linkingFor(role: Role): LinkingOptions<RootParams> {
       const path = takeDestination();
       return path && SCHEME + path;
     },
-    // Home needs its slash to stay within the service worker's scope.
-    getPathFromState: (state, config) =>
-      getPathFromState(state, config).replace(/^\/app$/, '/app/'),
+
     config: {
       path: 'app',
       // Home sits under any linked screen, so Back always has somewhere to go.
