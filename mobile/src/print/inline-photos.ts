@@ -5,6 +5,7 @@ import { fetchInlinePhoto } from '../api/photos';
 import type { Building } from './print-job';
 
 const DOWNLOADS_AT_ONCE = 4;
+const PROGRESS_STEPS = 25;
 
 /**
  * A photo deleted meanwhile is left out. Any other failure stops the page,
@@ -17,6 +18,7 @@ export async function inlinePhotos(
 ): Promise<InlinePhotos> {
   const photos = new Map<string, string>();
   const waiting = [...storageKeys];
+  const step = Math.ceil(storageKeys.length / PROGRESS_STEPS);
   let done = 0;
 
   async function download(): Promise<void> {
@@ -29,7 +31,7 @@ export async function inlinePhotos(
           throw error;
         }
       }
-      onPhoto(++done, storageKeys.length);
+      if (++done % step === 0) onPhoto(done, storageKeys.length);
     }
   }
 
