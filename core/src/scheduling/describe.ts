@@ -1,5 +1,5 @@
 import type { Obstacle, Slot, TimeSpan } from '../contracts/availability';
-import { formatDate, formatTime, wallClockAt } from '../dates';
+import { formatDate, formatTime, wallClockAt, type ClockTime } from '../dates';
 import { workedMinutes } from './availability';
 import { END_OF_DAY } from './slots';
 
@@ -13,13 +13,17 @@ export const WEEKDAY_NAMES = [
   'Saturday',
 ] as const;
 
+/** A line never breaks before AM or PM. */
+const unbroken = (time: ClockTime): string =>
+  formatTime(time).replace(' ', '\u00a0');
+
 export function describeSlot({ startTime, endTime }: Slot): string {
   if (endTime !== END_OF_DAY) {
-    return `${formatTime(startTime)} – ${formatTime(endTime)}`;
+    return `${unbroken(startTime)} – ${unbroken(endTime)}`;
   }
   return startTime === '00:00'
     ? 'All day'
-    : `${formatTime(startTime)} – midnight`;
+    : `${unbroken(startTime)} – midnight`;
 }
 
 /** `8:00 AM – 12:00 PM`, naming the last day when it is not the first. */
@@ -28,7 +32,7 @@ export function describeHours(span: TimeSpan, timeZone: string): string {
   const end = wallClockAt(span.end, timeZone);
   const endDay =
     first.date === last.date ? '' : `${formatDate(end.date, 'weekday')}, `;
-  return `${formatTime(first.time)} – ${endDay}${formatTime(end.time)}`;
+  return `${unbroken(first.time)} – ${endDay}${unbroken(end.time)}`;
 }
 
 export function describeSpan(span: TimeSpan, timeZone: string): string {

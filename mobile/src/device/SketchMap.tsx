@@ -1,4 +1,4 @@
-import type { Pin } from '@coffee-cart/core/contracts/events';
+import type { Landmark, Pin } from '@coffee-cart/core/contracts/events';
 import { DOUBT_KM, offsetKm } from '@coffee-cart/core/places';
 import { useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
@@ -15,6 +15,7 @@ interface Town {
   name: string;
   x: number;
   y: number;
+  labelY: number;
 }
 
 const HEIGHT = 240;
@@ -33,25 +34,43 @@ export const mapFrame: ViewStyle = {
   backgroundColor: colors.primaryTint,
 };
 
-const halfWidth = ({ name }: Town): number => (name.length * LETTER.width) / 2;
+const MARKER_SIZE = { halfWidth: 12, height: 32 };
+const LABEL_DROP = 16;
+
+const halfWidth = (name: string): number => (name.length * LETTER.width) / 2;
+
+/** A name goes under its dot, unless the marker would hide it there. */
+function placeTown(pin: Pin, landmark: Landmark): Town {
+  const { name } = landmark;
+  const { east, north } = offsetKm(pin, landmark);
+  const [x, y] = [east * POINTS_PER_KM, -north * POINTS_PER_KM];
+  const hidden =
+    Math.abs(x) < halfWidth(name) + MARKER_SIZE.halfWidth &&
+    y < 0 &&
+    y + LABEL_DROP > -MARKER_SIZE.height;
+  if (!hidden) return { name, x, y, labelY: y + LABEL_DROP };
+  return {
+    name,
+    x,
+    y,
+    labelY: y > -LABEL_DROP ? LABEL_DROP : -MARKER_SIZE.height - LABEL_DROP,
+  };
+}
 
 /** The towns whose names fit on the map without touching. The pin is at 0, 0. */
 function placeTowns(pin: Pin, width: number): Town[] {
   const placed: Town[] = [];
   for (const landmark of pin.landmarks) {
-    const { east, north } = offsetKm(pin, landmark);
-    const town = {
-      name: landmark.name,
-      x: east * POINTS_PER_KM,
-      y: -north * POINTS_PER_KM,
-    };
+    const town = placeTown(pin, landmark);
+    const reach = halfWidth(town.name);
+    // The bottom line is the scale's.
     const fits =
-      Math.abs(town.x) + halfWidth(town) < width / 2 &&
-      Math.abs(town.y) + LINE < HEIGHT / 2;
+      Math.abs(town.x) + reach < width / 2 &&
+      Math.abs(town.labelY) + LINE < HEIGHT / 2;
     const touches = placed.some(
       (other) =>
-        Math.abs(other.y - town.y) < LINE &&
-        Math.abs(other.x - town.x) < halfWidth(other) + halfWidth(town),
+        Math.abs(other.labelY - town.labelY) < LINE &&
+        Math.abs(other.x - town.x) < halfWidth(other.name) + reach,
     );
     if (fits && !touches) placed.push(town);
   }
@@ -88,13 +107,13 @@ export function SketchMap({ pin, label }: PinMapProps): ReactElement {
             fill={colors.primary}
             opacity={0.12}
           />
-          {placeTowns(pin, width).map(({ name, x, y }) => (
+          {placeTowns(pin, width).map(({ name, x, y, labelY }) => (
             <G key={`${x} ${y}`}>
               <Circle cx={x} cy={y} r={3} fill={colors.muted} />
               <Text
                 {...LABEL}
                 x={x}
-                y={y + 16}
+                y={labelY}
                 textAnchor="middle"
                 fill={colors.navy}
               >

@@ -41,7 +41,7 @@ function HourLabels(): ReactElement {
           numberOfLines={1}
           style={styles.label}
         >
-          {formatTime(time)}
+          {formatTime(time).replace(/:00(?=\s)/, '')}
         </Text>
       ))}
       <View style={layout.fill} />

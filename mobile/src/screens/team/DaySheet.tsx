@@ -126,7 +126,7 @@ export function DaySheet({
         }
       />
       <Labelled label="The same on">
-        <Row wrap>
+        <Row wrap gap="xs">
           {MONDAY_FIRST.filter((day) => day !== weekday).map((day) => (
             <Chip
               key={day}
