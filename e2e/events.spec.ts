@@ -38,7 +38,9 @@ test("an event is staffed from an employee's hours, and reaches their calendar",
   await eli.click();
   await owner.getByRole('button', { name: 'Assign anyway' }).click();
   await owner.getByLabel('Address').fill('Zilker Park, Austin, TX');
-  await owner.getByLabel('Notes').fill('Bring ice\nEND:VEVENT');
+  await owner
+    .getByRole('textbox', { name: 'Notes' })
+    .fill('Bring ice\nEND:VEVENT');
   await owner.getByRole('button', { name: 'Save' }).click();
   await expect(
     owner.getByRole('img', { name: 'Map. Approximate: Austin, TX' }),

@@ -30,9 +30,7 @@ test('an owner invites someone, who cannot see the team', async ({
     ana.getByRole('button', { name: /^(Team|Documents)/ }),
   ).toHaveCount(0);
   await ana.goto('team');
-  await expect(
-    ana.getByText(/^Good (morning|afternoon|evening)/),
-  ).toBeVisible();
+  await expect(ana.getByText('There is nothing for you here')).toBeVisible();
   await expect(ana.getByText('Eli Employee')).toHaveCount(0);
   expect((await cart.employee.send('GET', '/members')).status).toBe(403);
 });

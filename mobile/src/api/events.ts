@@ -15,7 +15,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api } from './client';
-import { fromLists } from './from-lists';
+import { queryClient } from './query-client';
 
 const LISTS = ['events', 'list'];
 
@@ -25,11 +25,17 @@ export const useEvents = (period: EventPeriod): UseQueryResult<CartEvent[]> =>
     queryFn: () => api.list<CartEvent>('/events', { period }),
   });
 
+/** Starts from whichever list holds it, so that it opens offline. */
 export const useEvent = (id: string): UseQueryResult<CartEvent> =>
   useQuery({
     queryKey: ['events', id],
     queryFn: () => api.get<CartEvent>(`/events/${id}`),
-    ...fromLists<CartEvent>(LISTS, id),
+    initialData: () =>
+      queryClient
+        .getQueriesData<CartEvent[]>({ queryKey: LISTS })
+        .flatMap(([, events = []]) => events)
+        .find((event) => event.id === id),
+    initialDataUpdatedAt: 0,
   });
 
 /** Keeps the names on screen, as placeholder data, while new times are checked. */

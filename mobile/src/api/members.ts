@@ -9,20 +9,18 @@ import type {
   UpdateMember,
 } from '@coffee-cart/core/contracts/members';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { QueryState } from '../components/QueryView';
 import { api } from './client';
-import { fromLists } from './from-lists';
-
-const TEAM = ['members', 'list'];
+import { recordIn } from './record-in';
 
 export const useTeam = (): UseQueryResult<Member[]> =>
-  useQuery({ queryKey: TEAM, queryFn: () => api.list<Member>('/members') });
-
-export const useTeamMember = (id: string): UseQueryResult<Member> =>
   useQuery({
-    queryKey: ['members', id],
-    queryFn: () => api.get<Member>(`/members/${id}`),
-    ...fromLists<Member>(TEAM, id),
+    queryKey: ['members'],
+    queryFn: () => api.list<Member>('/members'),
   });
+
+export const useTeamMember = (id: string): QueryState<Member> =>
+  recordIn(useTeam(), id);
 
 export const useAvailability = (
   memberId: string,

@@ -2,14 +2,12 @@ import type { CartEvent, EventStaff } from '@coffee-cart/core/contracts/events';
 import { dateAt, formatDate, weekdayOf } from '@coffee-cart/core/dates';
 import { describeHours, WEEKDAY_NAMES } from '@coffee-cart/core/scheduling';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { deleteEvent, useEvent } from '../../api/events';
-import { useWrite } from '../../api/use-write';
 import { useBusiness, useIsOwner } from '../../auth/account';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DeleteButton } from '../../components/DeleteButton';
 import { Pill } from '../../components/Pill';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Row } from '../../components/Row';
@@ -17,7 +15,6 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { layout } from '../../components/layout';
-import { confirm } from '../../components/overlays/dialog';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
 import { STATUS_PILLS } from '../team/member-labels';
@@ -46,34 +43,10 @@ function StaffCard({ staff }: { staff: EventStaff[] }): ReactElement {
   );
 }
 
-function DeleteButton({ event }: { event: CartEvent }): ReactElement {
-  const { backTo } = useNav();
-  const remove = useWrite(deleteEvent, { onSuccess: () => backTo('Events') });
-  async function ask(): Promise<void> {
-    const agreed = await confirm({
-      tone: 'danger',
-      title: `Delete ${event.title}?`,
-      message: 'Its staff will no longer see it. Copies in calendars stay.',
-      confirmLabel: 'Delete',
-    });
-    if (agreed) remove.mutate(event.id);
-  }
-  return (
-    <Button
-      label="Delete event"
-      icon={Trash}
-      variant="dangerText"
-      needsConnection
-      busy={remove.isPending}
-      onPress={ask}
-    />
-  );
-}
-
 function EventDetail({ event }: { event: CartEvent }): ReactElement {
   const { timeZone } = useBusiness();
   const isOwner = useIsOwner();
-  const { open } = useNav();
+  const { open, backTo } = useNav();
   const date = dateAt(event.start, timeZone);
   const edit = {
     label: 'Edit',
@@ -104,7 +77,15 @@ function EventDetail({ event }: { event: CartEvent }): ReactElement {
         </Card>
       )}
       {event.staff && <StaffCard staff={event.staff} />}
-      {isOwner && <DeleteButton event={event} />}
+      {isOwner && (
+        <DeleteButton
+          label="Delete event"
+          question={`Delete ${event.title}?`}
+          message="Its staff will no longer see it. Copies in calendars stay."
+          remove={() => deleteEvent(event.id)}
+          onDeleted={() => backTo('Events')}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Calendar from 'expo-calendar/legacy';
 import Constants from 'expo-constants';
-import { Linking, Platform } from 'react-native';
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
 import type { Replies } from '../../../test/canned-server';
 import { page, refusal, renderApp } from '../../../test/render-app';
 
@@ -16,6 +17,10 @@ jest.mock('expo-calendar/legacy', () => ({
   ],
   getEventsAsync: jest.fn(),
   createEventAsync: jest.fn(),
+}));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: { expoConfig: {} },
 }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
@@ -38,7 +43,7 @@ const market = {
   landmarks: [],
 };
 const business = { timeZone: 'America/Los_Angeles' };
-const press = async (name: string) => {
+const press = async (name: string | RegExp) => {
   fireEvent.press(await screen.findByRole('button', { name }));
 };
 const show = (event: object = market) =>
@@ -104,7 +109,7 @@ describe('the map', () => {
   test.each([true, false])(
     'is native unless Android lacks its key (key: %s)',
     async (hasMapKey) => {
-      jest.spyOn(Constants, 'expoConfig', 'get').mockReturnValue({ extra: { hasMapKey } } as any);
+      Constants.expoConfig!.extra = { hasMapKey };
       await show();
       await screen.findByRole('img', { name: 'Map. Approximate: Austin, TX' });
       expect(markers()).toEqual(hasMapKey || Platform.OS === 'ios' ? pin : []);

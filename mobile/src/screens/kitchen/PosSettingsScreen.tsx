@@ -24,7 +24,7 @@ function LinkDetail({
   onReplace: () => void;
 }): ReactElement {
   const { timeZone } = useBusiness();
-  const { open } = useNav();
+  const { backTo } = useNav();
   const unlink = useWrite(unlinkPos, { awaitRefresh: true });
 
   async function askToUnlink(): Promise<void> {
@@ -52,7 +52,7 @@ function LinkDetail({
       <Button
         label="Open the kitchen display"
         icon={Monitor}
-        onPress={() => open('Kitchen')}
+        onPress={() => backTo('Kitchen')}
       />
       <Button
         label="Replace the token"

@@ -16,6 +16,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
+import { ContactButtons } from '../vendors/ContactButtons';
 import { AccountControls } from './AccountControls';
 import { AvailabilityGrid } from './AvailabilityGrid';
 import { ROLE_NAMES, STATUS_PILLS } from './member-labels';
@@ -40,9 +41,12 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
             <Text variant="subtitle">{name}</Text>
             <Text tone="muted">{ROLE_NAMES[role]}</Text>
           </Stack>
-          <Pill {...STATUS_PILLS[status]} />
+          <ContactButtons contact={member} />
         </Row>
         <Divider />
+        <KeyValue label="Status">
+          <Pill {...STATUS_PILLS[status]} />
+        </KeyValue>
         <KeyValue label="E-mail" value={email} />
         <KeyValue label="Phone" value={phone} />
         <KeyValue

@@ -3,7 +3,11 @@ import { memberAs, page, refusal, renderApp } from '../../../test/render-app';
 
 const olive = { ...memberAs('owner'), payRate: null };
 const eli = { ...memberAs('employee'), payRate: '19.5' };
-const slot = (weekday: number, startTime: string, endTime: string) => ({ weekday, startTime, endTime });
+const slot = (weekday: number, startTime: string, endTime: string) => ({
+  weekday,
+  startTime,
+  endTime,
+});
 const press = async (name: string | RegExp) => {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 };
@@ -27,7 +31,7 @@ test('an invite whose mail failed is saved, and the owner is told', async () => 
 
 test('an edit sends only what changed', async () => {
   const app = await renderApp('team/employee/edit', {
-    replies: { 'GET /members/employee': eli, 'PATCH /members/employee': eli },
+    replies: { 'GET /members': page([eli]), 'PATCH /members/employee': eli },
   });
   fireEvent.changeText(await screen.findByLabelText('Pay per hour'), '20');
   await press('Save');
@@ -44,7 +48,7 @@ test('an edit sends only what changed', async () => {
 test('the last owner hears why they cannot be deactivated', async () => {
   await renderApp('team/owner', {
     replies: {
-      'GET /members/owner': olive,
+      'GET /members': page([olive]),
       'GET /members/owner/availability': { slots: [] },
       'POST /members/owner/deactivate': refusal(
         409,
