@@ -10,7 +10,14 @@ import { useSession } from './session';
 import { useSignInLink } from './sign-in-link';
 
 const Workspace = lazy(() =>
-  loadSharedCode().then(() => import('../navigation/Workspace')),
+  loadSharedCode().then(async () => {
+    // Home is under every screen, so it is fetched alongside.
+    const [workspace] = await Promise.all([
+      import('../navigation/Workspace'),
+      import('../screens/home/HomeScreen'),
+    ]);
+    return workspace;
+  }),
 );
 const CreateBusinessScreen = lazy(() =>
   loadSharedCode().then(

@@ -23,14 +23,15 @@ export function preparePage(): void {
       display: 'swap',
     }),
   );
-  // Started early, so that it has arrived by the time a code is typed.
-  loadSharedCode().catch(console.warn);
+  // The shared code arrives while a sign-in code is typed, and only then does
+  // the offline copy of the whole app take up the connection.
+  loadSharedCode().then(keepOfflineCopy).catch(console.warn);
+}
+
+async function keepOfflineCopy(): Promise<void> {
   // Browsers offer service workers only over https and on localhost.
-  if (!__DEV__ && window.isSecureContext) {
-    navigator.serviceWorker
-      ?.register('/app/sw.js', { scope: '/app' })
-      .catch(console.warn);
-  }
+  if (__DEV__ || !window.isSecureContext) return;
+  await navigator.serviceWorker.register('/app/sw.js', { scope: '/app' });
 }
 
 let sharedCode: Promise<void> | undefined;

@@ -5,6 +5,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import type { Account } from '../auth/account';
 import { AccountProvider } from '../auth/AccountProvider';
@@ -60,10 +61,13 @@ export default function Workspace({ member, business }: Account): ReactElement {
             {NAVIGATOR}
           </View>
         </View>
-        <Suspense>
-          <Reminders />
-          <KeepReady />
-        </Suspense>
+        {/* Background work that fails must not take the screens with it. */}
+        <ErrorBoundary fallback={null}>
+          <Suspense>
+            <Reminders />
+            <KeepReady />
+          </Suspense>
+        </ErrorBoundary>
       </NavigationContainer>
     </AccountProvider>
   );
