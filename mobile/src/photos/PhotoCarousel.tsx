@@ -66,6 +66,8 @@ export function PhotoCarousel({
             >
               <PhotoImage
                 photo={item}
+                // A wide frame would crop away most of the photo.
+                fit={width / SHAPE > MOST_HEIGHT ? 'contain' : 'cover'}
                 style={{ width, height: Math.min(width / SHAPE, MOST_HEIGHT) }}
               />
             </Touchable>
