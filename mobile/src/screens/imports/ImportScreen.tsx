@@ -30,7 +30,7 @@ function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
       }
       setFile(picked);
     } catch (error) {
-      await inform({
+      void inform({
         title: 'That file cannot be imported',
         message: messageOf(error),
         tone: 'danger',

@@ -2,7 +2,7 @@ import type {
   ImportPreview,
   ImportRow,
 } from '@coffee-cart/core/contracts/imports';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { refusal, renderApp } from '../../../test/render-app';
 import { shareFile } from '../../device/share';
@@ -11,7 +11,10 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('../../device/share', () => ({ shareFile: jest.fn() }));
 
 const button = (name: string) => screen.findByRole('button', { name });
-const press = async (name: string) => fireEvent.press(await button(name));
+const press = async (name: string) => {
+  const target = await button(name);
+  await act(async () => fireEvent.press(target));
+};
 
 const row = (more: Partial<ImportRow>): ImportRow => ({
   row: 2,
