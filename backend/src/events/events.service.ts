@@ -13,6 +13,7 @@ import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { lock } from '../database/database';
+import { jsonList, readJson } from '../database/json';
 import { newestFirst, oldestFirst } from '../database/paging';
 import { one } from '../database/records';
 import { Geocoder } from '../geocoding/geocoder';
@@ -58,12 +59,15 @@ export class EventsService {
       upcoming: gt(events.end, scope.now),
       past: lte(events.end, scope.now),
     };
-    const rows = await scope.tx
-      .select(columnsFor(scope))
-      .from(events)
-      .where(and(query.period && periods[query.period], page.after))
-      .orderBy(...page.order)
-      .limit(page.limit);
+    const shown = and(query.period && periods[query.period], page.after);
+    const rows = await readJson(
+      scope.tx,
+      jsonList(
+        columnsFor(scope),
+        sql`${events} where ${shown ?? sql`true`}
+            order by ${sql.join(page.order, sql`, `)} limit ${page.limit}`,
+      ),
+    );
     return page.of(rows, (event) => event.start);
   }
 
