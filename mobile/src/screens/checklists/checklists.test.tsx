@@ -1,7 +1,8 @@
 import { blankRun } from '@coffee-cart/core/checklists';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../api/query-client';
 import { page, renderApp } from '../../../test/render-app';
+import { press } from '../../../test/user';
 
 const opening = {
   id: 'o',
@@ -21,11 +22,13 @@ it('runs a list on a morning that has never been read, and sends the ticks later
   const app = await renderApp('checklists', { as: 'employee', replies });
   const card = await screen.findByText('0 of 2 steps');
   await app.goOffline();
-  queryClient.removeQueries({ queryKey: ['checklist-runs'] });
-  fireEvent.press(card);
+  await act(async () => {
+    queryClient.removeQueries({ queryKey: ['checklist-runs'] });
+    fireEvent.press(card);
+  });
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Water/ }));
-  fireEvent.press(screen.getByRole('checkbox', { name: /Power/ }));
+  await press(/Water/, 'checkbox');
+  await press(/Power/, 'checkbox');
   expect(screen.getByText('Complete')).toBeVisible();
   expect(screen.getAllByText('Pending')).toHaveLength(2);
 
@@ -38,13 +41,13 @@ it('runs a list on a morning that has never been read, and sends the ticks later
 it('refuses a repeated step, and drops a blank one', async () => {
   const app = await renderApp('checklists/edit/o', { replies });
   fireEvent.changeText(await screen.findByLabelText('Step 2'), 'water ');
-  fireEvent.press(screen.getByText('Save'));
+  await press('Save');
   expect(
     await screen.findByText('This step is already in the list'),
   ).toBeVisible();
 
   fireEvent.changeText(screen.getByLabelText('Step 2'), '');
-  fireEvent.press(screen.getByText('Save'));
+  await press('Save');
   await waitFor(() =>
     expect(app.server.sent('PATCH /checklists/o')[0]?.body).toEqual({
       steps: ['Water'],

@@ -113,7 +113,7 @@ function ItemForm({ saved }: { saved?: InventoryItem }): ReactElement {
           required
           positive
         />
-        <PriceFields required={Boolean(item?.pack)} />
+        <PriceFields formerUnit={item?.unit} required={Boolean(item?.pack)} />
         <VendorField control={control} name="vendorId" />
         {item ? (
           <PhotoStrip

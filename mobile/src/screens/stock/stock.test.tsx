@@ -64,7 +64,7 @@ it('keeps ten offline taps through a restart, then sends each once', async () =>
   await screen.findByText('Syrup');
   await app.goOffline();
 
-  for (let taps = 0; taps < 10; taps++) fireEvent.press(minus());
+  for (let taps = 0; taps < 10; taps++) await press('Take 0.1 L from Syrup');
   expect(screen.getByLabelText('Syrup: 0 L')).toBeVisible();
   expect(minus()).toBeDisabled();
   expect(screen.getByText(/Pending/)).toBeVisible();
@@ -82,14 +82,13 @@ it('filters, and keeps a low item in place while it is restocked', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Coffee' }));
   expect(screen.queryByText('Syrup')).toBeNull();
   fireEvent.press(screen.getByRole('radio', { name: 'All' }));
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Low stock' }));
+  await press('Low stock', 'checkbox');
   await waitFor(() => expect(screen.queryByText('Beans')).toBeNull());
 
-  for (let taps = 0; taps < 11; taps++)
-    fireEvent.press(screen.getByLabelText('Add 0.1 L to Syrup'));
+  for (let taps = 0; taps < 11; taps++) await press('Add 0.1 L to Syrup');
   expect(screen.getByLabelText('Syrup: 2.1 L')).toBeVisible();
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Low stock' }));
+  await press('Low stock', 'checkbox');
   expect(await screen.findByText('Beans')).toBeVisible();
 });
 

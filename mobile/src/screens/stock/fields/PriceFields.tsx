@@ -4,6 +4,7 @@ import {
   describeMissing,
   ownUnits,
   unitLabel,
+  type Unit,
 } from '@coffee-cart/core/units';
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
@@ -33,7 +34,13 @@ function unconvertible(_: string, values: PricedValues): string | undefined {
   return gap.missing && `This price needs ${describeMissing(gap)}`;
 }
 
-function PackFields({ required }: { required: boolean }): ReactElement {
+interface Props {
+  required?: boolean;
+  /** The unit that the item is leaving, which the form already asks about. */
+  formerUnit?: Unit;
+}
+
+function PackFields({ required, formerUnit }: Props): ReactElement {
   const { control, setValue } = useFormContext<PricedValues>();
   const { currency } = useBusiness();
   const values = usePricedValues();
@@ -75,7 +82,9 @@ function PackFields({ required }: { required: boolean }): ReactElement {
         required={isBegun}
         validate={unconvertible}
       />
-      <MeasureQuestion from={packUnit} to={values.unit} />
+      {packUnit !== formerUnit && (
+        <MeasureQuestion from={packUnit} to={values.unit} />
+      )}
       {pack && cost && (
         <Notice
           icon={Calculator}
@@ -88,11 +97,7 @@ function PackFields({ required }: { required: boolean }): ReactElement {
 }
 
 /** A price for one stock unit, or as it is bought: 12 × 32 fl oz for 42.00. */
-export function PriceFields({
-  required = false,
-}: {
-  required?: boolean;
-}): ReactElement {
+export function PriceFields({ required, formerUnit }: Props): ReactElement {
   const { control } = useFormContext<PricedValues>();
   const [pricedBy, unit] = useWatch({ control, name: ['pricedBy', 'unit'] });
   return (
@@ -105,7 +110,7 @@ export function PriceFields({
         segmented
       />
       {pricedBy === 'pack' ? (
-        <PackFields required={required} />
+        <PackFields required={required} formerUnit={formerUnit} />
       ) : (
         <MoneyField
           control={control}
