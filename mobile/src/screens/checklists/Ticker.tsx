@@ -1,6 +1,6 @@
 import type { Tick } from '@coffee-cart/core/contracts/checklists';
 import { formatTime, wallClockAt } from '@coffee-cart/core/dates';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness } from '../../auth/account';
 import { Text } from '../../components/Text';
@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** Who ticked a step, and when. */
-export function Ticker({ tick, pending }: Props): ReactElement {
+export const Ticker = memo(function Ticker({ tick, pending }: Props) {
   const { timeZone } = useBusiness();
   const time = tick && formatTime(wallClockAt(tick.at, timeZone).time);
   return (
@@ -28,7 +28,7 @@ export function Ticker({ tick, pending }: Props): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 // The room is kept while empty, so a tick never moves the next step.
 const styles = StyleSheet.create({ column: { width: 64, minHeight: 32 } });

@@ -4,7 +4,7 @@ import { formatCostPer, unitCostOf } from '@coffee-cart/core/stock';
 import { conversion, describeMissing } from '@coffee-cart/core/units';
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { usePrices } from '../../api/inventory';
 import { useVendors } from '../../api/vendors';
 import { useBusiness } from '../../auth/account';
@@ -16,7 +16,9 @@ import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/use-nav';
+import { PriceImpact } from '../menu/PriceImpact';
 import { ContactButtons } from '../vendors/ContactButtons';
+import { noteChange, useLastChange } from './last-change';
 import { PriceHistory } from './PriceHistory';
 import { PriceSheet } from './PriceSheet';
 
@@ -65,6 +67,8 @@ export function CostSection({ item }: { item: InventoryItem }): ReactElement {
   const prices = usePrices(item.id);
   const vendor = useVendors().data?.find(({ id }) => id === item.vendorId);
   const [pricing, setPricing] = useState(false);
+  const change = useLastChange();
+  useEffect(() => () => noteChange(null), [item.id]);
   return (
     <Section
       title="Cost"
@@ -75,6 +79,7 @@ export function CostSection({ item }: { item: InventoryItem }): ReactElement {
         onPress: () => setPricing(true),
       }}
     >
+      {change?.after.id === item.id && <PriceImpact {...change} />}
       <Card>
         <UnitCost item={item} />
         {item.pack && (

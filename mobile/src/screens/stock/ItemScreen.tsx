@@ -1,7 +1,7 @@
 import type { InventoryItem } from '@coffee-cart/core/contracts/inventory';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useItem, useMovements } from '../../api/inventory';
 import { useIsOwner } from '../../auth/account';
 import { List } from '../../components/List';
@@ -12,10 +12,8 @@ import { Stack } from '../../components/Stack';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
 import { PhotoStrip } from '../../photos';
-import { PriceImpact } from '../menu/PriceImpact';
 import { WhereUsed } from '../menu/WhereUsed';
 import { CostSection } from './CostSection';
-import { noteChange, useLastChange } from './last-change';
 import { LevelCard } from './LevelCard';
 import { MovementRow } from './MovementRow';
 
@@ -30,8 +28,6 @@ function Item({
   const movements = useMovements(id);
   const isOwner = useIsOwner();
   const { open } = useNav();
-  const change = useLastChange();
-  useEffect(() => () => noteChange(null), [id]);
   const edit = {
     label: 'Edit',
     icon: Pencil,
@@ -51,7 +47,6 @@ function Item({
         items={movements.data}
         header={
           <Stack>
-            {change?.after.id === id && <PriceImpact {...change} />}
             <LevelCard item={item} readAt={readAt} />
             {item.photoKey && (
               <PhotoStrip
