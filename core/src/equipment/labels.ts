@@ -94,7 +94,7 @@ export function describeDuration(ms: number): string {
   const minutes = Math.floor(ms / 60_000);
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);
-  if (minutes === 0) return 'under 1 min';
+  if (minutes <= 0) return 'under 1 min';
   if (hours === 0) return `${minutes} min`;
   const [large, rest, unit] =
     days > 0

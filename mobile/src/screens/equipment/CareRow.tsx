@@ -30,6 +30,7 @@ export function CareRow({ task, detail, children }: Props): ReactElement {
   const [expanded, setExpanded] = useState(false);
   const { title, instructions, scheduleId, equipmentName, lastDone } = task;
   const state = dueState(task.nextDue, today);
+  const verb = state === 'upcoming' ? 'Log early' : 'Done';
   const done = useWrite(() =>
     logCare(
       { id: task.equipmentId, name: equipmentName },
@@ -48,9 +49,9 @@ export function CareRow({ task, detail, children }: Props): ReactElement {
             <Pill label="Done today" tone="success" icon={Check} />
           ) : (
             <Button
-              label="Done"
-              aria-label={`Done: ${title}, ${equipmentName}`}
-              icon={Check}
+              label={verb}
+              aria-label={`${verb}: ${title}, ${equipmentName}`}
+              icon={state === 'upcoming' ? undefined : Check}
               variant={state === 'upcoming' ? 'text' : 'tinted'}
               compact
               onPress={done.mutate}

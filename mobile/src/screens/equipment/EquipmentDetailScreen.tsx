@@ -15,6 +15,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { Figures, type Figure } from '../../components/Figures';
+import { useIsWide } from '../../components/layout';
 import { List } from '../../components/List';
 import { QueryScreen } from '../../components/QueryScreen';
 import { QueryStatus } from '../../components/QueryView';
@@ -70,6 +71,7 @@ function MachineScreen({
   const reports = useQueuedFaults({ dataUpdatedAt }, id);
   const { entries, unsentIds, logs } = useTimeline(machine);
   const parts = { machine, edit };
+  const Lead = useIsWide() && machine.photoKey ? Columns : Stack;
 
   const renderEntry = (entry: TimelineEntry): ReactElement => (
     <TimelineRow
@@ -88,12 +90,14 @@ function MachineScreen({
 
   const header = (
     <Stack>
-      <PhotoCarousel
-        owner={{ ownerType: 'equipment', ownerId: id }}
-        name={name}
-        coverKey={machine.photoKey}
-      />
-      <StatusCard {...parts} reports={reports} />
+      <Lead>
+        <PhotoCarousel
+          owner={{ ownerType: 'equipment', ownerId: id }}
+          name={name}
+          coverKey={machine.photoKey}
+        />
+        <StatusCard {...parts} reports={reports} />
+      </Lead>
       <Segmented<Tab>
         label="Show"
         options={isOwner ? OWNER_TABS : STAFF_TABS}

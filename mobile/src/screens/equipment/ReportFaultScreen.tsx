@@ -2,7 +2,7 @@ import type { Equipment } from '@coffee-cart/core/contracts/equipment';
 import { isDown } from '@coffee-cart/core/equipment';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useEquipmentList } from '../../api/equipment';
 import { useIsOwner, useToday } from '../../auth/account';
 import { Button } from '../../components/Button';
@@ -15,7 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { toast } from '../../components/overlays/toast';
 import { QueryScreen } from '../../components/QueryScreen';
-import { Row } from '../../components/Row';
+
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import type { RouteProps } from '../../navigation/routes';
@@ -115,7 +115,7 @@ function ReportForm({
           label="What is wrong?"
           multiline
         />
-        <Row wrap gap="none" style={styles.symptoms}>
+        <View style={styles.symptoms}>
           {SYMPTOMS.map((symptom) => (
             <Chip
               key={symptom}
@@ -123,7 +123,7 @@ function ReportForm({
               onPress={() => addSymptom(symptom)}
             />
           ))}
-        </Row>
+        </View>
       </Stack>
       <PhotosField control={control} name="images" />
       {isOwner && (
@@ -156,4 +156,6 @@ export default function ReportFaultScreen({
   );
 }
 
-const styles = StyleSheet.create({ symptoms: { columnGap: space.sm } });
+const styles = StyleSheet.create({
+  symptoms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

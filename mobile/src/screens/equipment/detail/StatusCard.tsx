@@ -1,10 +1,14 @@
 import type { ReportFault } from '@coffee-cart/core/contracts/equipment';
-import { dateAt, formatDate, formatInstant } from '@coffee-cart/core/dates';
-import { isDown, STATUS_LABELS } from '@coffee-cart/core/equipment';
+import { dateAt, formatDate } from '@coffee-cart/core/dates';
+import {
+  describeDuration,
+  isDown,
+  STATUS_LABELS,
+} from '@coffee-cart/core/equipment';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { restoreEquipment } from '../../../api/equipment';
 import { useWrite } from '../../../api/use-write';
@@ -73,6 +77,7 @@ export function StatusCard({ machine, reports, edit }: Props): ReactElement {
     reports.length > 0 && machine.status === 'active'
       ? 'needs_repair'
       : machine.status;
+  const [shownAt] = useState(Date.now);
   const [latest] = machine.statusChanges;
   const since =
     machine.downtime.since ??
@@ -94,7 +99,7 @@ export function StatusCard({ machine, reports, edit }: Props): ReactElement {
           {since && (
             <Text variant="small" tone="muted">
               {isDown(status)
-                ? `Down since ${formatInstant(since, timeZone)}`
+                ? `Down for ${describeDuration(shownAt - Date.parse(since))}`
                 : `Since ${formatDate(dateAt(since, timeZone))}`}
             </Text>
           )}
