@@ -95,7 +95,14 @@ export function MarginCard({
             {formatPercent(figures.marginPercent)}
           </Text>
         </Stack>
-        <StandingPill standing={figures.standing} />
+        <Stack gap="sm" align="flex-end">
+          <StandingPill standing={figures.standing} />
+          {figures.marginPercent && (
+            <Text variant="small" tone="muted" numeric>
+              Cost is {formatPercent(costPercent(figures))}
+            </Text>
+          )}
+        </Stack>
       </Row>
       <Stack gap="xs">
         <MarginBar {...figures} targetPercent={pricing.targetMarginPercent} />
@@ -109,7 +116,6 @@ export function MarginCard({
           { label: 'Price', value: money(size.price) },
           { label: 'Cost', value: money(cost) },
           { label: 'Profit', value: money(figures.profit) },
-          { label: 'Cost %', value: formatPercent(costPercent(figures)) },
         ]}
       />
       {suggested && needsPrice(figures.standing) && (
