@@ -77,7 +77,7 @@ export function percentOf(
   part: Exact | null,
   whole: Exact | null,
 ): Exact | null {
-  return part && whole && !whole.equals(0) ? part.div(whole).mul(100) : null;
+  return part && whole && whole.gt(0) ? over(times(part, '100'), whole) : null;
 }
 
 /** `Target 70% · prices include 20% tax`. */
