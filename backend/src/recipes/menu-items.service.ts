@@ -88,10 +88,9 @@ function toMenuItem(
 ): MenuItem {
   const { targetMarginPercent, ...drink } = stored;
   const sizes: MenuSize[] = pricing
-    ? drink.sizes.map((size) => ({
-        ...size,
-        ...costSize(stored, size, coster, pricing),
-      }))
+    ? drink.sizes.map((size) =>
+        Object.assign(size, costSize(stored, size, coster, pricing)),
+      )
     : drink.sizes;
   const { price, lines, cost, marginPercent }: MenuSize =
     sizes[0] ?? EMPTY_SIZE;

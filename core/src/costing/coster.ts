@@ -86,7 +86,7 @@ export class Coster {
   private readonly ingredients: Map<string, Ingredient>;
   private readonly batches: Map<string, BatchRecipe>;
   private readonly batchCosts = new Map<string, Cost>();
-  private readonly unitCosts = new Map<string, Cost>();
+  private readonly unitCosts = new Map<Unit, Map<string, Cost>>();
 
   constructor(pantry: Pantry) {
     this.ingredients = byId(pantry.ingredients);
@@ -136,11 +136,12 @@ export class Coster {
 
   /** The cost of one usable `unit`, after waste. */
   unitCost(source: Source, unit: Unit): Cost {
-    const key = `${sourceId(source)} ${unit}`;
-    let cost = this.unitCosts.get(key);
+    let known = this.unitCosts.get(unit);
+    if (!known) this.unitCosts.set(unit, (known = new Map()));
+    let cost = known.get(sourceId(source));
     if (!cost) {
       cost = this.workOutUnitCost(sourceOf(source), unit);
-      this.unitCosts.set(key, cost);
+      known.set(sourceId(source), cost);
     }
     return cost;
   }

@@ -85,13 +85,17 @@ export function itemIdsIn(
   batches: readonly BatchRecipe[],
 ): Set<Ingredient['id']> {
   const all = byId(batches);
-  const roots = sources.flatMap(({ batchId }) => all.get(batchId ?? '') ?? []);
-  const { order } = walkBatches(roots, (id) => all.get(id));
-  return new Set(
-    [...sources, ...order.flatMap((batch) => batch.lines)].flatMap(
-      ({ inventoryItemId }) => inventoryItemId ?? [],
-    ),
-  );
+  const ids = new Set<string>();
+  const pending = new Set([sources]);
+  // A set's loop also visits what is added meanwhile, and each batch once.
+  for (const lines of pending) {
+    for (const { inventoryItemId, batchId } of lines) {
+      const batch = batchId && all.get(batchId);
+      if (batch) pending.add(batch.lines);
+      else if (inventoryItemId) ids.add(inventoryItemId);
+    }
+  }
+  return ids;
 }
 
 /** The units that could be measured out before a change, and cannot after. */
