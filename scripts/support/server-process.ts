@@ -43,7 +43,7 @@ export class ServerProcess extends LocalServer {
           environment.DATA_DIR ??
           (await mkdtemp(join(tmpdir(), 'coffee-cart-'))),
         SIGN_UP: 'open',
-        RATE_LIMIT_PER_MINUTE: '1000000',
+        RATE_LIMIT_PER_MINUTE: '100000000',
         BACKUPS_KEPT: '0',
         ...environment,
       },
