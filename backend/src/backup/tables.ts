@@ -6,6 +6,13 @@ import { rowsOf, type Db } from '../database/database';
 
 const BATCH_ROWS = 2000;
 
+// In JSON a line break is only spacing, and a line separator is only in text.
+const onOneLine = (json: string): string =>
+  json
+    .replace(/[\r\n]/g, ' ')
+    .replaceAll('\u2028', '\\u2028')
+    .replaceAll('\u2029', '\\u2029');
+
 export async function tableNames(tx: Db): Promise<string[]> {
   const tables = await rowsOf<{ name: string }>(
     tx,
@@ -21,7 +28,7 @@ export async function dumpTable(
 ): Promise<number> {
   await writeFile(file, '');
   await tx.execute(
-    sql`declare dump cursor for select to_jsonb(t)::text as line from ${sql.identifier(table)} t`,
+    sql`declare dump cursor for select to_json(t)::text as line from ${sql.identifier(table)} t`,
   );
   let count = 0;
   for (;;) {
@@ -30,7 +37,10 @@ export async function dumpTable(
       sql.raw(`fetch ${BATCH_ROWS} from dump`),
     );
     if (rows.length === 0) break;
-    await appendFile(file, rows.map(({ line }) => `${line}\n`).join(''));
+    await appendFile(
+      file,
+      rows.map(({ line }) => `${onOneLine(line)}\n`).join(''),
+    );
     count += rows.length;
   }
   await tx.execute('close dump');
