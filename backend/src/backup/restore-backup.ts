@@ -32,7 +32,9 @@ const damaged = (reason: string): SetupError =>
 async function unpack(file: string, staging: string): Promise<Manifest> {
   let manifest: Manifest;
   try {
-    await extract({
+    // Synchronous, so that a failure leaves nothing still writing to the folder.
+    extract({
+      sync: true,
       file,
       cwd: staging,
       strict: true,

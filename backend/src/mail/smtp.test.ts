@@ -65,9 +65,8 @@ it("keeps a business's name as text in an invite", async () => {
 });
 
 it('tells the owner when an address is refused', async () => {
-  await expect(
-    owner.post('/members', { name: 'N', email: 'nobody@example.com' }),
-  ).rejects.toThrow(/refused/);
+  const invite = { name: 'N', email: 'nobody@example.com' };
+  expect((await owner.post('/members', invite)).mailProblem).toMatch(/refused/);
 });
 
 it('says that mail is down, the same for every address', async () => {
