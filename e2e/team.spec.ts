@@ -50,7 +50,8 @@ test('deactivating locks an employee out, and a new link lets them back', async 
     .click();
   await expect(owner.getByRole('button', { name: 'Reactivate' })).toBeVisible();
 
-  await employee.getByRole('button', { name: /^Events/ }).click();
+  // Not a tap: a background read may have locked the screen already.
+  await employee.reload();
   await expect(
     employee.getByText('Account deactivated, contact your owner'),
   ).toBeVisible();
