@@ -32,7 +32,7 @@ export class SessionsService {
     private readonly database: Database,
     private readonly clock: Clock,
   ) {
-    this.lookUp = database.system
+    this.lookUp = database.systemReads
       .select({
         email: sessions.email,
         expiresAt: sessions.expiresAt,

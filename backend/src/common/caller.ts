@@ -1,6 +1,6 @@
 import { createParamDecorator } from '@nestjs/common';
 import type { Request } from 'express';
-import type { Database } from '../database/database';
+import type { AccessMode, Database } from '../database/database';
 import { onlyOnce } from './idempotency';
 import type { Identity, Scope } from './scope';
 
@@ -24,8 +24,11 @@ export class Caller {
   }
 
   /** At most one a request: it owns the request's idempotency key. */
-  write<T>(work: Work<T>): Promise<T> {
-    return this.database.asMember(this.identity.member.id, 'write', (tx) =>
+  write<T>(
+    work: Work<T>,
+    mode: Exclude<AccessMode, 'read'> = 'write',
+  ): Promise<T> {
+    return this.database.asMember(this.identity.member.id, mode, (tx) =>
       onlyOnce({ ...this.identity, tx }, this.request, work),
     );
   }

@@ -11,7 +11,7 @@ export class HealthController {
   @SkipThrottle()
   @For('anyone', 'Whether the server and its database are ready')
   async check(): Promise<{ status: 'ok' }> {
-    await this.database.system.execute('select 1');
+    await this.database.systemReads.execute('select 1');
     return { status: 'ok' };
   }
 }

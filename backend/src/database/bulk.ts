@@ -2,6 +2,7 @@ import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
+import { currentBusinessId } from './policies';
 
 /** Matches any number of ids with one parameter; all rows without `ids`. */
 export function among(column: PgColumn, ids?: readonly string[]): SQL {
@@ -21,6 +22,11 @@ export function insertion<Table extends PgTable>(
   const given = Object.entries(getTableColumns(table)).filter(([key]) =>
     rows.some((row) => key in row),
   );
+  // As a default, the business would be looked up again for every row.
+  const business =
+    'businessId' in table && !given.some(([key]) => key === 'businessId')
+      ? { name: sql`business_id,`, value: sql`${currentBusinessId},` }
+      : undefined;
   const list = (
     write: (key: string, name: string, column: PgColumn) => string,
   ): SQL =>
@@ -34,8 +40,8 @@ export function insertion<Table extends PgTable>(
     );
   const overwrite = sql`on conflict on constraint ${sql.identifier(`${getTableName(table)}_pkey`)} do update set ${list((_, name) => `${name} = excluded.${name}`)}`;
   return sql`
-    insert into ${table} (${list((_, name) => name)})
-    select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
+    insert into ${table} (${business?.name} ${list((_, name) => name)})
+    select ${business?.value} * from json_to_recordset(${JSON.stringify(rows)}::text::json)
       as given (${list((key, _, column) => `${key} ${column.getSQLType()}`)})
     ${replace ? overwrite : sql``}`;
 }

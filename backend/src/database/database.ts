@@ -9,7 +9,8 @@ interface AnyDriverResult extends PgQueryResultHKT {
 /** A Drizzle handle on either driver: the pool, or one transaction. */
 export type Db = PgDatabase<AnyDriverResult>;
 
-export type AccessMode = 'read' | 'write';
+/** A long write takes seconds, and must not keep reads waiting. */
+export type AccessMode = 'read' | 'write' | 'long write';
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
@@ -17,6 +18,7 @@ export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 export const BEGIN: Record<AccessMode, string> = {
   read: 'isolation level repeatable read, read only',
   write: 'isolation level read committed',
+  'long write': 'isolation level read committed',
 };
 
 export abstract class Database {
@@ -25,6 +27,8 @@ export abstract class Database {
    * database has one connection, so using it inside a transaction hangs.
    */
   abstract readonly system: Db;
+  /** The same for reading only, which does not wait for a long write. */
+  abstract readonly systemReads: Db;
 
   /** `setUp` is sent with the `begin`, which saves a round trip. */
   abstract transaction<T>(

@@ -25,6 +25,37 @@ it('syncs each commit to the disk', async () => {
   expect(fsync).toHaveBeenCalled();
 });
 
+describe('a long write', () => {
+  const count = async (db) =>
+    (await db.execute('select count(*)::int as n from pile')).rows[0].n;
+  const counts = async () => [
+    await count(database.systemReads),
+    await database.transaction('read', count),
+  ];
+
+  beforeAll(() => database.system.execute('create table pile as select 1 n'));
+
+  it('lets reads see what was there before, until it commits', async () => {
+    const meanwhile = await database.transaction('long write', async (tx) => {
+      await tx.execute('insert into pile values (2)');
+      return counts();
+    });
+    expect(meanwhile).toEqual([1, 1]);
+    expect(await counts()).toEqual([2, 2]);
+  });
+
+  it('leaves nothing behind when it fails', async () => {
+    const before = await counts();
+    const writing = database.transaction('long write', async (tx) => {
+      await tx.execute('insert into pile values (3)');
+      throw new Error('Refused');
+    });
+    await expect(writing).rejects.toThrow('Refused');
+    expect(await counts()).toEqual(before);
+    expect(fs.existsSync(`${folder}.copy`)).toBe(false);
+  });
+});
+
 it('refuses data that is newer than the server', async () => {
   await database.system.execute(
     `insert into drizzle.__drizzle_migrations (hash, created_at) values ('', ${knownSchemaVersion() + 1})`,

@@ -17,11 +17,12 @@ const on = (client: Pool | PoolClient): Db =>
 
 export class PostgresDatabase extends Database {
   readonly system: Db;
+  readonly systemReads: Db;
   private readonly handles = new WeakMap<PoolClient, Db>();
 
   private constructor(private readonly pool: Pool) {
     super();
-    this.system = on(pool);
+    this.system = this.systemReads = on(pool);
   }
 
   static async connect(url: string): Promise<PostgresDatabase> {

@@ -16,6 +16,9 @@ import { OpenQuestionError, RowErrorsError } from './imports.errors';
 import { SpreadsheetReader } from './spreadsheet-reader';
 import type { ReadingJob } from './spreadsheet.worker';
 
+/** A shorter file is saved in about the time that a long write takes to start. */
+const LONG_FILE_ROWS = 3000;
+
 /** Nothing is kept between a preview and its import: the file is sent again. */
 @Injectable()
 export class ImportsService {
@@ -32,12 +35,17 @@ export class ImportsService {
 
   async preview(caller: Caller, job: ReadingJob): Promise<ImportPreview> {
     const table = await this.reader.read(job);
-    return caller.read(async (scope) => {
-      const { steps, costChanges, ...plan } = await this.importers[
-        job.kind
-      ].prepare(scope, table);
-      return { ...table, ...plan, costChanges: (await costChanges?.()) ?? [] };
-    });
+    const importer = this.importers[job.kind];
+    const state = await caller.read((scope) => importer.load(scope));
+    const { steps, costChanges, ...plan } = await importer.prepare(
+      table,
+      state,
+    );
+    return {
+      ...table,
+      ...plan,
+      costChanges: (await costChanges?.(caller)) ?? [],
+    };
   }
 
   async apply(
@@ -49,12 +57,14 @@ export class ImportsService {
     const open = table.questions.find(({ answer }) => answer === null);
     if (open) throw new OpenQuestionError(open);
 
+    const importer = this.importers[job.kind];
+    const mode = table.rows.length > LONG_FILE_ROWS ? 'long write' : 'write';
     return caller.write(async (scope) => {
       // Two imports of one file would otherwise both find its rows new.
       await lock(scope.tx, `import ${scope.business.id}`);
-      const { rows, counts, steps } = await this.importers[job.kind].prepare(
-        scope,
+      const { rows, counts, steps } = await importer.prepare(
         table,
+        await importer.load(scope),
       );
       if (counts.error > 0 && !job.choices.skipErrors) {
         throw new RowErrorsError(
@@ -66,10 +76,10 @@ export class ImportsService {
         onProgress?.({ saved, total: counts.create + counts.update });
         // The embedded database works on this thread and never yields by itself.
         await setImmediate();
-        await save();
+        await save(scope);
         saved += records;
       }
       return { counts };
-    });
+    }, mode);
   }
 }

@@ -72,7 +72,7 @@ export class PosService {
 
   /** Employees may not read the link, so the server reads it for them. */
   async orders({ business }: Identity): Promise<Orders> {
-    const [link] = await this.database.system
+    const [link] = await this.database.systemReads
       .select()
       .from(posLinks)
       .where(eq(businessId, business.id));

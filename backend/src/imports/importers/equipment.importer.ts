@@ -7,7 +7,7 @@ import type { Importer, PreparedImport } from './importer';
 import { NamedVendors } from './named-vendors';
 
 @Injectable()
-export class EquipmentImporter implements Importer {
+export class EquipmentImporter implements Importer<EquipmentState> {
   constructor(
     private readonly equipment: EquipmentService,
     private readonly vendors: NamedVendors,
@@ -21,13 +21,12 @@ export class EquipmentImporter implements Importer {
     };
   }
 
-  async prepare(scope: Scope, table: Table): Promise<PreparedImport> {
-    const state = await this.load(scope);
-    const { rows, counts, writes } = planEquipment(table, state);
+  async prepare(table: Table, state: EquipmentState): Promise<PreparedImport> {
+    const { rows, counts, writes } = await planEquipment(table, state);
     return {
       rows,
       counts,
-      ...this.vendors.stepsFor(scope, state.vendors, writes, (some) =>
+      ...this.vendors.stepsFor(state.vendors, writes, (scope, some) =>
         this.equipment.saveMany(scope, some),
       ),
     };

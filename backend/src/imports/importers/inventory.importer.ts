@@ -13,7 +13,7 @@ import type { Importer, PreparedImport } from './importer';
 import { NamedVendors } from './named-vendors';
 
 @Injectable()
-export class InventoryImporter implements Importer {
+export class InventoryImporter implements Importer<InventoryState> {
   constructor(
     private readonly inventory: InventoryService,
     private readonly recipes: RecipeBookService,
@@ -28,19 +28,18 @@ export class InventoryImporter implements Importer {
     };
   }
 
-  async prepare(scope: Scope, table: Table): Promise<PreparedImport> {
-    const state = await this.load(scope);
-    const { rows, counts, writes } = planInventory(table, state);
+  async prepare(table: Table, state: InventoryState): Promise<PreparedImport> {
+    const { rows, counts, writes } = await planInventory(table, state);
     return {
       rows,
       counts,
-      ...this.vendors.stepsFor(scope, state.vendors, writes, (some) =>
+      ...this.vendors.stepsFor(state.vendors, writes, (scope, some) =>
         this.inventory.saveMany(scope, some),
       ),
-      costChanges: async () =>
+      costChanges: async (caller) =>
         writes.update.length > 0
           ? costChanges(
-              await this.recipes.load(scope),
+              await caller.read((scope) => this.recipes.load(scope)),
               repriced(state.items, writes.update),
             )
           : [],

@@ -12,7 +12,7 @@ import { stepsOf, type Importer, type PreparedImport } from './importer';
 const DRINKS_A_STEP = 250;
 
 @Injectable()
-export class MenuImporter implements Importer {
+export class MenuImporter implements Importer<MenuState> {
   constructor(
     private readonly recipes: RecipeBookService,
     private readonly batches: BatchesService,
@@ -26,20 +26,20 @@ export class MenuImporter implements Importer {
     };
   }
 
-  async prepare(scope: Scope, table: Table): Promise<PreparedImport> {
-    const { rows, counts, writes } = planMenu(table, await this.load(scope));
+  async prepare(table: Table, state: MenuState): Promise<PreparedImport> {
+    const { rows, counts, writes } = await planMenu(table, state);
     // Batches go together: saved apart, two changes could pass through a loop.
     const batchCount =
       writes.batches.create.length + writes.batches.update.length;
     const batchStep = {
       records: batchCount,
-      save: () => this.batches.saveMany(scope, writes.batches),
+      save: (scope: Scope) => this.batches.saveMany(scope, writes.batches),
     };
     const steps = [
       ...(batchCount > 0 ? [batchStep] : []),
       ...stepsOf(
         writes.drinks,
-        (some) => this.drinks.saveMany(scope, some),
+        (scope, some) => this.drinks.saveMany(scope, some),
         DRINKS_A_STEP,
       ),
     ];

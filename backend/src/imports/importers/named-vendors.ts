@@ -16,19 +16,19 @@ export class NamedVendors {
 
   /** Adds the new vendors first, then saves the rows with their vendors' ids. */
   stepsFor<Values extends { vendor?: string }>(
-    scope: Scope,
     book: VendorBook,
     writes: Writes<Values>,
-    saveMany: (some: Writes<Values>) => Promise<unknown>,
+    saveMany: (scope: Scope, some: Writes<Values>) => Promise<unknown>,
   ): Pick<PreparedImport, 'newVendors' | 'steps'> {
     const newVendors = book.missingFrom([...writes.create, ...writes.update]);
     const steps = [
       ...inChunks(newVendors).map((names) => ({
         records: 0,
-        save: async () => book.add(await this.vendors.createMany(scope, names)),
+        save: async (scope: Scope) =>
+          book.add(await this.vendors.createMany(scope, names)),
       })),
-      ...stepsOf(writes, ({ create, update }) =>
-        saveMany({
+      ...stepsOf(writes, (scope, { create, update }) =>
+        saveMany(scope, {
           create: create.map((values) => book.resolve(values)),
           update: update.map((values) => book.resolve(values)),
         }),

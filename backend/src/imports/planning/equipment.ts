@@ -16,6 +16,7 @@ import { countOf } from '@coffee-cart/core/text';
 import { LIFETIME, type EquipmentFields } from '../columns/equipment';
 import type { Table } from '../reading/table';
 import { asIs, asName, asNumber, asText, difference, nameKey } from './compare';
+import { inTurns } from './in-turns';
 import { groupBy, matchRecords } from './match';
 import {
   inOneLine,
@@ -151,10 +152,10 @@ function describe(values: MachineValues, currency: string): string {
 const serialOf = (row: MachineRow): string => serialKey(row.fields.serial);
 const nameOf = (row: MachineRow): string => nameKey(row.fields.name);
 
-export function planEquipment(
+export async function planEquipment(
   table: Table<EquipmentFields>,
   state: EquipmentState,
-): Plan<Writes<MachineValues>> {
+): Promise<Plan<Writes<MachineValues>>> {
   const rows = reportsOf(table);
   for (const [first, ...repeats] of groupBy(rows, serialOf).values()) {
     for (const row of repeats) {
@@ -190,7 +191,7 @@ export function planEquipment(
   );
 
   const outcomes = new Outcomes<MachineValues>();
-  for (const row of rows) {
+  for await (const row of inTurns(rows)) {
     const machine = matches.get(row);
     const values = machineValues(row);
     const found = machine && {

@@ -24,6 +24,7 @@ import {
   nameKey,
 } from './compare';
 import { itemValues, type ItemRow, type ItemValues } from './inventory-values';
+import { inTurns } from './in-turns';
 import { groupBy, matchRecords } from './match';
 import {
   inOneLine,
@@ -93,10 +94,10 @@ function refuseRepeats(rows: readonly ItemRow[]): ItemRow[] {
   });
 }
 
-export function planInventory(
+export async function planInventory(
   table: Table<InventoryFields>,
   state: InventoryState,
-): Plan<Writes<ItemValues>> {
+): Promise<Plan<Writes<ItemValues>>> {
   const rows = reportsOf(table);
   const matches = matchRecords(refuseRepeats(rows), state.items, {
     identify: (row) => row.fields,
@@ -116,7 +117,7 @@ export function planInventory(
   });
 
   const outcomes = new Outcomes<ItemValues>();
-  for (const row of rows) {
+  for await (const row of inTurns(rows)) {
     if (!row.fields.name) row.lacks('name', "the item's name");
     const item = matches.get(row);
     const values = itemValues(row, item);

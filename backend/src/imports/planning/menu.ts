@@ -24,6 +24,7 @@ import {
   type DrinkValues,
   type StoredDrink,
 } from './drinks';
+import { inTurns } from './in-turns';
 import { matchRecords, type Pairing } from './match';
 import { LineReader } from './recipe-lines';
 import { gatherRecipes, type MenuRow, type RecipeRows } from './recipe-rows';
@@ -114,10 +115,10 @@ function showRow(row: MenuRow, reader: LineReader, currency: string): void {
   );
 }
 
-export function planMenu(
+export async function planMenu(
   table: Table<MenuFields>,
   state: MenuState,
-): Plan<MenuWrites> {
+): Promise<Plan<MenuWrites>> {
   const { ingredients, currency } = state;
   const rows = reportsOf(table);
   const onlyBatches = new Set(state.batches.map(({ name }) => nameKey(name)));
@@ -155,7 +156,7 @@ export function planMenu(
   );
   const draftsById = byId(drafts);
   const drinks = new Outcomes<DrinkValues>(counts);
-  for (const [recipe, values] of wanted) {
+  for await (const [recipe, values] of inTurns(wanted)) {
     const drink = storedDrinks.get(recipe);
     const found = drink && {
       id: drink.id,
@@ -172,7 +173,7 @@ export function planMenu(
     drinks.decide(recipe.rows, values, found);
   }
 
-  for (const row of rows) showRow(row, reader, currency);
+  for await (const row of inTurns(rows)) showRow(row, reader, currency);
   return {
     rows: rows.map(({ shown }) => shown),
     counts,
