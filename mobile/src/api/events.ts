@@ -19,23 +19,33 @@ import { queryClient } from './query-client';
 
 const LISTS = ['events', 'list'];
 
+export const eventsQuery = (
+  period: EventPeriod,
+): { queryKey: string[]; queryFn: () => Promise<CartEvent[]> } => ({
+  queryKey: [...LISTS, period],
+  queryFn: () => api.list('/events', { period }),
+});
+
 export const useEvents = (period: EventPeriod): UseQueryResult<CartEvent[]> =>
-  useQuery({
-    queryKey: [...LISTS, period],
-    queryFn: () => api.list<CartEvent>('/events', { period }),
-  });
+  useQuery(eventsQuery(period));
+
+export const fetchEvent = (id: string): Promise<CartEvent> =>
+  api.get(`/events/${id}`);
 
 /** Starts from whichever list holds it, so that it opens offline. */
 export const useEvent = (id: string): UseQueryResult<CartEvent> =>
   useQuery({
     queryKey: ['events', id],
-    queryFn: () => api.get<CartEvent>(`/events/${id}`),
+    queryFn: () => fetchEvent(id),
     initialData: () =>
       queryClient
         .getQueriesData<CartEvent[]>({ queryKey: LISTS })
         .flatMap(([, events = []]) => events)
         .find((event) => event.id === id),
     initialDataUpdatedAt: 0,
+    // A copy of its own would go stale, and then hide the list's newer one.
+    gcTime: 0,
+    meta: { persist: false },
   });
 
 /** Keeps the names on screen, as placeholder data, while new times are checked. */

@@ -24,7 +24,7 @@ import { isUnsent } from '../offline/queue-entry';
 import { api } from './client';
 import { recordIn } from './record-in';
 
-const ADJUST = 'stock.adjust';
+export const ADJUST = 'stock.adjust';
 
 export const inventoryQuery = {
   queryKey: ['inventory'],

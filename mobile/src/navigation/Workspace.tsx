@@ -12,6 +12,7 @@ import { AccountProvider } from '../auth/AccountProvider';
 import { layout, useIsWide } from '../components/layout';
 import { Loading } from '../components/Loading';
 import { useMemberData } from '../offline/member-data';
+import { HomeProvider } from '../screens/home/HomeProvider';
 import { colors } from '../theme';
 import { linkingFor } from './linking';
 import { Navigator } from './Navigator';
@@ -53,14 +54,16 @@ export default function Workspace({ member, business }: Account): ReactElement {
         onReady={noteRoute}
         onStateChange={noteRoute}
       >
-        <View style={styles.window}>
-          {wide && (
-            <Sidebar current={current} dispatch={navigationRef.dispatch} />
-          )}
-          <View role="main" style={layout.fill}>
-            {NAVIGATOR}
+        <HomeProvider>
+          <View style={styles.window}>
+            {wide && (
+              <Sidebar current={current} dispatch={navigationRef.dispatch} />
+            )}
+            <View role="main" style={layout.fill}>
+              {NAVIGATOR}
+            </View>
           </View>
-        </View>
+        </HomeProvider>
         {/* Background work that fails must not take the screens with it. */}
         <ErrorBoundary fallback={null}>
           <Suspense>

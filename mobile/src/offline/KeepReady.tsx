@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { checklistsQuery, runsQuery } from '../api/checklists';
 import { equipmentListQuery, upcomingQuery } from '../api/equipment';
+import { eventsQuery } from '../api/events';
 import { inventoryQuery } from '../api/inventory';
 import { batchesQuery, drinksQuery, optionsQuery } from '../api/menu';
 import { queryClient } from '../api/query-client';
@@ -26,6 +27,7 @@ export default function KeepReady(): null {
       void queryClient.prefetchQuery(drinksQuery);
       void queryClient.prefetchQuery(batchesQuery);
       void queryClient.prefetchQuery(optionsQuery);
+      void queryClient.prefetchQuery(eventsQuery('upcoming'));
     };
     const first = setTimeout(readAhead, START_AFTER_MS);
     const later = setInterval(readAhead, REPEAT_MS);

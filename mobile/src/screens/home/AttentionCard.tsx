@@ -2,7 +2,6 @@ import type { Home } from '@coffee-cart/core/contracts/home';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../auth/account';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -16,7 +15,7 @@ import { concernsOf } from './attention';
 const SHOWN_AT_FIRST = 4;
 
 export function AttentionCard({ home }: { home: Home }): ReactElement {
-  const concerns = concernsOf(home, useToday());
+  const concerns = concernsOf(home);
   const { open } = useNav();
   const [expanded, setExpanded] = useState(false);
   if (concerns.length === 0) {

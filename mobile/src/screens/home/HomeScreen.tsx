@@ -3,8 +3,7 @@ import { describeSpan } from '@coffee-cart/core/scheduling';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useHome } from '../../api/home';
-import { useBusiness, useIsOwner, useToday } from '../../auth/account';
+import { useBusiness, useIsOwner } from '../../auth/account';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
@@ -14,9 +13,9 @@ import { AttentionCard } from './AttentionCard';
 import { DayCard } from './DayCard';
 import { FirstSteps } from './FirstSteps';
 import { HomeFrame } from './HomeFrame';
+import { useCurrentHome } from './HomeProvider';
 import { PinnedNotes } from './PinnedNotes';
 import { Shortcuts, type TileCounts } from './Shortcuts';
-import { useChecklistProgress } from './use-checklist-progress';
 
 function countsOf({ equipment, stock, documents, menu }: Home): TileCounts {
   return {
@@ -36,9 +35,10 @@ function countsOf({ equipment, stock, documents, menu }: Home): TileCounts {
 function Overview({ home }: { home: Home }): ReactElement {
   const { open } = useNav();
   const { timeZone } = useBusiness();
-  const today = useToday();
+
   const isOwner = useIsOwner();
   const {
+    checklists,
     dailyLog,
     equipment,
     stock,
@@ -46,16 +46,13 @@ function Overview({ home }: { home: Home }): ReactElement {
     events: { next },
     notes,
   } = home;
-  const checklists = useChecklistProgress();
+
   const hasThingsToWatch =
     stock.itemCount + equipment.count + documents.items.length > 0;
   return (
     <>
       {isOwner && <FirstSteps home={home} />}
-      <DayCard
-        checklists={checklists}
-        logWritten={dailyLog.log?.date === today}
-      />
+      <DayCard checklists={checklists} logWritten={dailyLog.log !== null} />
 
       {equipment.count > 0 && (
         <Button
@@ -84,7 +81,7 @@ function Overview({ home }: { home: Home }): ReactElement {
 }
 
 export default function HomeScreen(): ReactElement {
-  const query = useHome();
+  const query = useCurrentHome();
   return (
     <HomeFrame>
       <QueryView query={query}>{(home) => <Overview home={home} />}</QueryView>

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMember } from '../../auth/account';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
-import { useIsWide } from '../../components/layout';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { tilesFor } from '../../navigation/registry';
 import type { Destination, RouteName } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
 import { space, type Tone } from '../../theme';
+
+const ROOM_FOR_FIVE = 640;
 
 export type TileCounts = Partial<
   Record<RouteName, { count: number; tone: Tone }>
@@ -19,7 +20,7 @@ export type TileCounts = Partial<
 export function Shortcuts({ counts }: { counts: TileCounts }): ReactElement {
   const { open } = useNav();
   const { role } = useMember();
-  const columns = useIsWide() ? 5 : 3;
+  const columns = useWindowDimensions().width >= ROOM_FOR_FIVE ? 5 : 3;
   return (
     <Section title="Shortcuts">
       <View style={styles.grid}>

@@ -2,7 +2,6 @@ import { formatDate } from '@coffee-cart/core/dates';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
-import { useHome } from '../../api/home';
 import { useInventory } from '../../api/inventory';
 import { useToday } from '../../auth/account';
 import { ListRow } from '../../components/ListRow';
@@ -14,6 +13,7 @@ import { TodaysChecklists } from '../checklists/TodaysChecklists';
 import { DueCare } from '../equipment/DueCare';
 import { StockRow } from '../stock/StockRow';
 import { useLowFilter } from '../stock/use-low-filter';
+import { useCurrentHome } from './HomeProvider';
 
 const MOST_LOW_ITEMS = 8;
 
@@ -59,17 +59,16 @@ function LowStock(): ReactElement {
 function TodaysLog(): ReactElement {
   const { open } = useNav();
   const date = useToday();
-  const log = useHome().data?.dailyLog.log;
-  const written = log?.date === date;
+  const log = useCurrentHome().data?.dailyLog.log;
   return (
     <Section title="Daily log">
       <ListRow
         card
         icon={NotebookPen}
-        tone={written ? 'success' : 'purple'}
-        title={written ? 'Add to today’s log' : 'Write today’s log'}
+        tone={log ? 'success' : 'purple'}
+        title={log ? 'Add to today’s log' : 'Write today’s log'}
         subtitle={
-          written
+          log
             ? `Last saved by ${log.editorName}`
             : 'Weather, sales, highlights and issues'
         }

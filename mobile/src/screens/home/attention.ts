@@ -1,5 +1,5 @@
 import type { Home } from '@coffee-cart/core/contracts/home';
-import { describeDay, type CalendarDate } from '@coffee-cart/core/dates';
+import { describeDay } from '@coffee-cart/core/dates';
 import { describeDue, STATUS_LABELS } from '@coffee-cart/core/equipment';
 import { formatPercent } from '@coffee-cart/core/numbers';
 import { countOf, listNames } from '@coffee-cart/core/text';
@@ -42,7 +42,7 @@ function machinesDown({ equipment: { down } }: Home): Concern | undefined {
 }
 
 function documentsThatAre(status: 'expired' | 'expiring') {
-  return ({ documents }: Home, today: CalendarDate): Concern | undefined => {
+  return ({ documents, date: today }: Home): Concern | undefined => {
     const items = documents.items.filter((item) => item.status === status);
     const [first] = items;
     return (
@@ -76,10 +76,10 @@ function lowStock({ stock: { low, lowCount } }: Home): Concern | undefined {
   };
 }
 
-function careDue(
-  { equipment: { careDue: tasks } }: Home,
-  today: CalendarDate,
-): Concern | undefined {
+function careDue({
+  equipment: { careDue: tasks },
+  date: today,
+}: Home): Concern | undefined {
   const [first] = tasks;
   return (
     first && {
@@ -92,10 +92,10 @@ function careDue(
   );
 }
 
-function coversEnding(
-  { equipment: { coversEnding: covers } }: Home,
-  today: CalendarDate,
-): Concern | undefined {
+function coversEnding({
+  equipment: { coversEnding: covers },
+  date: today,
+}: Home): Concern | undefined {
   const [first] = covers;
   return (
     first && {
@@ -139,6 +139,6 @@ const MOST_URGENT_FIRST = [
   thinMargins,
 ];
 
-export function concernsOf(home: Home, today: CalendarDate): Concern[] {
-  return MOST_URGENT_FIRST.flatMap((find) => find(home, today) ?? []);
+export function concernsOf(home: Home): Concern[] {
+  return MOST_URGENT_FIRST.flatMap((find) => find(home) ?? []);
 }

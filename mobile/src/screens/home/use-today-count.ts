@@ -1,13 +1,10 @@
-import { useHome } from '../../api/home';
-import { useChecklistProgress } from './use-checklist-progress';
+import { useCurrentHome } from './HomeProvider';
 
 /** Unfinished checklists, care that is due and low items. */
 export function useTodayCount(): number {
-  const home = useHome().data;
-  const { lists } = useChecklistProgress();
+  const home = useCurrentHome().data;
   if (!home) return 0;
-  const unfinished = lists.filter(({ done, total }) => done < total);
-  return (
-    unfinished.length + home.equipment.careDue.length + home.stock.lowCount
-  );
+  const { checklists, equipment, stock } = home;
+  const unfinished = checklists.lists.filter(({ done, total }) => done < total);
+  return unfinished.length + equipment.careDue.length + stock.lowCount;
 }
