@@ -22,12 +22,15 @@ export const useTeam = (): UseQueryResult<Member[]> =>
 export const useTeamMember = (id: string): QueryState<Member> =>
   recordIn(useTeam(), id);
 
+const availabilityPath = (memberId: string): string =>
+  `/members/${memberId}/availability`;
+
 export const useAvailability = (
   memberId: string,
 ): UseQueryResult<Availability> =>
   useQuery({
     queryKey: ['availability', memberId],
-    queryFn: () => api.get<Availability>(`/members/${memberId}/availability`),
+    queryFn: () => api.get<Availability>(availabilityPath(memberId)),
   });
 
 export const inviteMember = (input: InviteMember): Promise<LinkedMember> =>
@@ -47,8 +50,19 @@ export const reactivateMember = (id: string): Promise<LinkedMember> =>
 export const resetSignIn = (id: string): Promise<LinkedMember> =>
   api.post(`/members/${id}/reset-sign-in`);
 
-export const saveAvailability = (
+/** The week is read afresh, so what someone else set on other days is kept. */
+export async function saveHours(
   memberId: string,
-  slots: Slot[],
-): Promise<Availability> =>
-  api.put(`/members/${memberId}/availability`, { slots });
+  weekdays: number[],
+  spans: Omit<Slot, 'weekday'>[],
+): Promise<Availability> {
+  const path = availabilityPath(memberId);
+  const week = await api.get<Availability>(path);
+  const slots = [
+    ...week.slots.filter(({ weekday }) => !weekdays.includes(weekday)),
+    ...weekdays.flatMap((weekday) =>
+      spans.map((span) => ({ ...span, weekday })),
+    ),
+  ];
+  return api.put(path, { slots });
+}

@@ -1,6 +1,11 @@
 import type { CartEvent } from '@coffee-cart/core/contracts/events';
-import type { ReactElement } from 'react';
-import { createEvent, updateEvent, useEvent } from '../../api/events';
+import { useState, type ReactElement } from 'react';
+import {
+  createEvent,
+  fetchEvent,
+  updateEvent,
+  useEvent,
+} from '../../api/events';
 import { useBusiness, useToday } from '../../auth/account';
 import { QueryScreen } from '../../components/QueryScreen';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -10,7 +15,13 @@ import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
 import { StaffPicker } from './StaffPicker';
 import { TimesField } from './TimesField';
-import { blankValues, spanOf, valuesOf } from './event-values';
+import {
+  blankValues,
+  mergeStaff,
+  spanOf,
+  staffIdsOf,
+  valuesOf,
+} from './event-values';
 import { useOverrides } from './use-overrides';
 
 function EventForm({ event }: { event?: CartEvent }): ReactElement {
@@ -18,18 +29,33 @@ function EventForm({ event }: { event?: CartEvent }): ReactElement {
   const today = useToday();
   const { back, replace } = useNav();
   const overrides = useOverrides();
+  const [initial] = useState(() =>
+    event ? valuesOf(event, timeZone) : blankValues(today),
+  );
   const form = useSaveForm({
-    defaultValues: event ? valuesOf(event, timeZone) : blankValues(today),
-    save: ({ times, ...values }, { times: newTimes, ...changes }) => {
+    defaultValues: initial,
+    save: async ({ times, ...values }, { times: newTimes, ...changes }) => {
       const span = spanOf(times, timeZone);
+      if (!event) {
+        return overrides.save(span, (overrideIds) =>
+          createEvent({ ...values, ...span, overrideIds }),
+        );
+      }
+      // Another owner may have changed the staff since this form was opened.
+      const memberIds =
+        changes.memberIds &&
+        mergeStaff(
+          initial.memberIds,
+          changes.memberIds,
+          staffIdsOf(await fetchEvent(event.id)),
+        );
       return overrides.save(span, (overrideIds) =>
-        event
-          ? updateEvent(event.id, {
-              ...changes,
-              ...(newTimes && span),
-              overrideIds,
-            })
-          : createEvent({ ...values, ...span, overrideIds }),
+        updateEvent(event.id, {
+          ...changes,
+          ...(newTimes && span),
+          memberIds,
+          overrideIds,
+        }),
       );
     },
     onSaved: ({ id }) => (event ? back() : replace('Event', { id })),

@@ -35,8 +35,11 @@ export function blankValues(today: CalendarDate): EventValues {
   return { title: '', times, address: '', notes: '', memberIds: [] };
 }
 
+export const staffIdsOf = ({ staff = [] }: CartEvent): string[] =>
+  staff.map(({ id }) => id);
+
 export function valuesOf(event: CartEvent, timeZone: string): EventValues {
-  const { title, address, notes, staff = [] } = event;
+  const { title, address, notes } = event;
   const start = wallClockAt(event.start, timeZone);
   const end = wallClockAt(event.end, timeZone);
   const times = {
@@ -45,7 +48,7 @@ export function valuesOf(event: CartEvent, timeZone: string): EventValues {
     endDate: end.date,
     endTime: end.time,
   };
-  return { title, times, address, notes, memberIds: staff.map(({ id }) => id) };
+  return { title, times, address, notes, memberIds: staffIdsOf(event) };
 }
 
 export function spanOf(times: Times, timeZone: string): TimeSpan {
@@ -56,4 +59,17 @@ export function spanOf(times: Times, timeZone: string): TimeSpan {
     ),
     end: instantAt({ date: times.endDate, time: times.endTime }, timeZone),
   };
+}
+
+/** One owner's picks and removals, applied to the staff as they now stand. */
+export function mergeStaff(
+  before: string[],
+  picked: string[],
+  current: string[],
+): string[] {
+  const added = picked.filter((id) => !before.includes(id));
+  const kept = current.filter(
+    (id) => picked.includes(id) || !before.includes(id),
+  );
+  return [...new Set([...kept, ...added])];
 }

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Calendar from 'expo-calendar/legacy';
 import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 import type { Replies } from '../../../test/canned-server';
 import { page, refusal, renderApp } from '../../../test/render-app';
+import { press } from '../../../test/user';
 
 jest.mock('expo-calendar/legacy', () => ({
   EntityTypes: { EVENT: 'event' },
@@ -43,9 +44,6 @@ const market = {
   landmarks: [],
 };
 const business = { timeZone: 'America/Los_Angeles' };
-const press = async (name: string | RegExp) => {
-  fireEvent.press(await screen.findByRole('button', { name }));
-};
 const show = (event: object = market) =>
   renderApp('events/market', {
     as: 'employee',
@@ -142,6 +140,19 @@ test('a listed event opens offline, and an employee cannot edit it', async () =>
   expect(screen.queryByRole('button', { name: /^(Edit|Delete)/ })).toBeNull();
 });
 
+test('offline, an event shows the latest that the device has read', async () => {
+  const app = await renderApp('events/market', {
+    replies: { 'GET /events/market': market },
+  });
+  await screen.findByText('Gate B');
+  app.server.reply({ 'GET /events': page([{ ...market, notes: 'Gate C' }]) });
+  await app.restart('events');
+  await screen.findByText('Market');
+  await app.goOffline();
+  await press(/Market/);
+  expect(await screen.findByText('Gate C')).toBeOnTheScreen();
+});
+
 describe('staffing', () => {
   const edit = (obstacle: object | null, replies: Replies = {}) =>
     renderApp('events/edit/market', {
@@ -162,11 +173,11 @@ describe('staffing', () => {
   test('someone unavailable is picked only after a yes', async () => {
     const app = await edit({ kind: 'day_off', weekday: 1 });
     expect(await eli()).toHaveTextContent(/Does not work Mondays.*Unavailable/);
-    fireEvent.press(await eli());
+    await press(/Eli/, 'checkbox');
     await press('Cancel');
     expect(await eli()).not.toBeChecked();
 
-    fireEvent.press(await eli());
+    await press(/Eli/, 'checkbox');
     await press('Assign anyway');
     await screen.findByRole('checkbox', { name: /Eli/, checked: true });
     await press('Save');
@@ -174,6 +185,18 @@ describe('staffing', () => {
       expect(saved(app)).toEqual([
         { memberIds: ['eli'], overrideIds: ['eli'] },
       ]),
+    );
+  });
+
+  test('someone whom another owner assigned meanwhile stays', async () => {
+    const app = await edit(null);
+    await press(/Eli/, 'checkbox');
+    app.server.reply({
+      'GET /events/market': { ...market, staff: [{ id: 'ana', name: 'Ana' }] },
+    });
+    await press('Save');
+    await waitFor(() =>
+      expect(saved(app)[0]?.memberIds).toEqual(['ana', 'eli']),
     );
   });
 
@@ -186,7 +209,7 @@ describe('staffing', () => {
               fields: { eli: 'Eli: Working Fair.' },
             }),
     });
-    fireEvent.press(await eli());
+    await press(/Eli/, 'checkbox');
     await press('Save');
     await screen.findByText('Eli: Working Fair.');
     await press('Assign anyway');

@@ -17,7 +17,6 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../components/layout';
-import { useOnline } from '../../offline/connection';
 import { colors, radius, sizes, space } from '../../theme';
 import { DaySheet, MONDAY_FIRST, type Weekday } from './DaySheet';
 
@@ -58,12 +57,11 @@ function DayRow({
   slots: Slot[];
   onPress: () => void;
 }): ReactElement {
-  const online = useOnline();
-  const hours = slots.map(describeSlot).join(', ') || 'Not available';
+  const hours = slots.length > 0 ? slots.map(describeSlot) : ['Not available'];
   return (
     <Touchable
-      aria-label={`${name}: ${hours}`}
-      disabled={!online}
+      aria-label={`${name}: ${hours.join(', ')}`}
+
       onPress={onPress}
       style={styles.day}
     >
@@ -94,7 +92,7 @@ function DayRow({
           ))}
         </View>
         <Text variant="small" tone={slots.length > 0 ? undefined : 'muted'}>
-          {hours}
+          {hours.join('\n')}
         </Text>
       </Stack>
       <ChevronRight size={ARROW_SIZE} color={colors.muted} />
@@ -127,7 +125,7 @@ export function AvailabilityGrid({
             <DaySheet
               memberId={memberId}
               weekday={editing}
-              slots={slots}
+              slots={slotsOn(slots, editing)}
               onClose={() => setEditing(null)}
             />
           )}

@@ -5,7 +5,6 @@ import {
 import {
   END_AFTER_START,
   END_OF_DAY,
-  slotsOn,
   WEEKDAY_NAMES,
 } from '@coffee-cart/core/scheduling';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,7 +12,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { saveAvailability } from '../../api/members';
+import { saveHours } from '../../api/members';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
@@ -39,7 +38,7 @@ interface Values {
 interface Props {
   memberId: string;
   weekday: Weekday;
-  /** The whole week, which is saved together. */
+  /** That day's hours. */
   slots: Slot[];
   onClose: () => void;
 }
@@ -59,14 +58,8 @@ export function DaySheet({
   onClose,
 }: Props): ReactElement {
   const form = useSaveForm<Values>({
-    defaultValues: { spans: slotsOn(slots, weekday), weekdays: [weekday] },
-    save: ({ spans, weekdays }) =>
-      saveAvailability(memberId, [
-        ...slots.filter((slot) => !weekdays.includes(slot.weekday)),
-        ...weekdays.flatMap((day) =>
-          spans.map((span) => ({ ...span, weekday: day })),
-        ),
-      ]),
+    defaultValues: { spans: slots, weekdays: [weekday] },
+    save: ({ spans, weekdays }) => saveHours(memberId, weekdays, spans),
     onSaved: onClose,
   });
   const { control } = form;

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { memberAs, page, refusal, renderApp } from '../../../test/render-app';
+import { press, type } from '../../../test/user';
 
 const olive = { ...memberAs('owner'), payRate: null };
 const eli = { ...memberAs('employee'), payRate: '19.5' };
@@ -8,9 +9,6 @@ const slot = (weekday: number, startTime: string, endTime: string) => ({
   startTime,
   endTime,
 });
-const press = async (name: string | RegExp) => {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
-};
 
 test('an invite whose mail failed is saved, and the owner is told', async () => {
   const app = await renderApp('team/invite', {
@@ -22,8 +20,8 @@ test('an invite whose mail failed is saved, and the owner is told', async () => 
       },
     },
   });
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Eli');
-  fireEvent.changeText(screen.getByLabelText('E-mail'), eli.email);
+  await type('Name', 'Eli');
+  await type('E-mail', eli.email);
   await press('Send invite');
   await screen.findByText('Saved, but no link was sent');
   expect(app.route().name).toBe('Team');
@@ -33,7 +31,7 @@ test('an edit sends only what changed', async () => {
   const app = await renderApp('team/employee/edit', {
     replies: { 'GET /members': page([eli]), 'PATCH /members/employee': eli },
   });
-  fireEvent.changeText(await screen.findByLabelText('Pay per hour'), '20');
+  await type('Pay per hour', '20');
   await press('Save');
   await waitFor(() =>
     expect(app.server.sent('PATCH /members/:id')).toMatchObject([
@@ -59,13 +57,14 @@ test('the last owner hears why they cannot be deactivated', async () => {
   });
   await press('Deactivate');
   await screen.findByText('Deactivate Olive Owner?');
-  await press('Deactivate');
+  const [, inDialog] = screen.getAllByRole('button', { name: 'Deactivate' });
+  await act(async () => fireEvent.press(inDialog!));
   expect(
     await screen.findByText('This is the last active owner.'),
   ).toBeOnTheScreen();
 });
 
-test("one day's hours are copied to another, leaving the rest of the week", async () => {
+test("one day's hours are copied to another, keeping what was set meanwhile", async () => {
   const path = '/members/employee/availability';
   const [monday, friday] = [
     slot(1, '07:00', '15:00'),
@@ -74,12 +73,13 @@ test("one day's hours are copied to another, leaving the rest of the week", asyn
   const app = await renderApp('availability', {
     as: 'employee',
     replies: {
-      [`GET ${path}`]: { slots: [monday, slot(2, '12:00', '13:00'), friday] },
+      [`GET ${path}`]: { slots: [monday, slot(2, '12:00', '13:00')] },
       [`PUT ${path}`]: {},
     },
   });
   await press(/^Monday: 7:00/);
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Tue' }));
+  app.server.reply({ [`GET ${path}`]: { slots: [monday, friday] } });
+  await press('Tue', 'checkbox');
   await press('Save');
   await waitFor(() =>
     expect(app.server.sent(`PUT ${path}`)[0]?.body.slots).toEqual([
