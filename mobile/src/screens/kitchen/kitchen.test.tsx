@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { page, refusal, renderApp } from '../../../test/render-app';
+import { press } from '../../../test/user';
 import { refreshQueries } from '../../api/query-client';
 
 jest.mock('expo-keep-awake', () => ({
@@ -8,14 +9,14 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
-const lattes = (qty: number) => ({
+const lattes = (qty: number, modifiers?: string[]) => ({
   'GET /pos/orders': {
     ...page([
       {
         id: 'A1',
         title: 'Robin',
         createdAt: new Date(Date.now() - 65 * 60_000).toISOString(),
-        lines: [{ name: 'Latte', qty }],
+        lines: [{ name: 'Latte', qty, modifiers }],
       },
     ]),
     connected: true,
@@ -33,18 +34,18 @@ test('the screen stays awake only while the display is on top', async () => {
   await screen.findByText('Not connected');
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
-  fireEvent.press(screen.getByRole('button', { name: 'Connect Clover' }));
+  await press('Connect Clover');
   await screen.findByLabelText('API token');
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
-test('an order stays done through a restart, until something is added to it', async () => {
+test('an order stays done through a restart, until a drink is added or swapped', async () => {
   const app = await renderApp('kitchen', {
     as: 'employee',
     replies: lattes(1),
   });
   await screen.findByText('1 h 5 min');
-  fireEvent.press(screen.getByRole('button', { name: 'Done: Robin' }));
+  await press('Done: Robin');
   await screen.findByText('No orders waiting');
   await app.restart();
   await screen.findByText('Done (1)');
@@ -52,6 +53,10 @@ test('an order stays done through a restart, until something is added to it', as
   app.server.reply(lattes(2));
   await poll();
   expect(await screen.findByText('2×')).toBeOnTheScreen();
+
+  app.server.reply(lattes(1, ['Oat milk']));
+  await poll();
+  expect(await screen.findByText('Oat milk')).toBeOnTheScreen();
 });
 
 test('a revoked token is said at once, and the waiting orders stay', async () => {
