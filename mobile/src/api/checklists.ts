@@ -80,8 +80,10 @@ export function useRuns(
   return { data, error, fetchStatus, refetch };
 }
 
+export type RunName = Pick<ChecklistRun, 'templateId' | 'name' | 'date'>;
+
 export const tickStep = (
-  { templateId, name, date }: ChecklistRun,
+  { templateId, name, date }: RunName,
   step: string,
   checked: boolean,
 ): Promise<void> =>

@@ -5,11 +5,13 @@ import {
   type ChecklistKind,
   type ChecklistTemplate,
 } from '@coffee-cart/core/contracts/checklists';
+import { LIMITS } from '@coffee-cart/core/contracts/limits';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import {
   createChecklist,
   deleteChecklist,
@@ -30,6 +32,7 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
+import { sizes } from '../../theme';
 import { KINDS } from './kinds';
 
 interface Values {
@@ -45,7 +48,7 @@ const KIND_OPTIONS = CHECKLIST_KINDS.map((value) => ({
 
 /** Rows that were left blank are dropped. */
 const written = (steps: Values['steps']): string[] =>
-  steps.map(({ text }) => text.trim()).filter(Boolean);
+  steps.map(({ text }) => text.replace(/\s+/g, ' ').trim()).filter(Boolean);
 
 function Steps({ control }: { control: Control<Values> }): ReactElement {
   const { fields, insert, remove, swap } = useFieldArray({
@@ -66,8 +69,13 @@ function Steps({ control }: { control: Control<Values> }): ReactElement {
               name={`steps.${index}.text`}
               label={`Step ${index + 1}`}
               hideLabel
+              // It wraps, but is one line: Enter starts the next step.
+              multiline
+              maxLength={LIMITS.nameLength}
+              style={styles.step}
               returnKeyType="next"
               submitBehavior="submit"
+              blurOnSubmit
               onSubmitEditing={() => addAt(index + 1)}
               validate={(_, { steps }) => {
                 const soFar = written(steps.slice(0, index + 1));
@@ -167,3 +175,5 @@ export default function ChecklistFormScreen({
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({ step: { minHeight: sizes.target - 2 } });

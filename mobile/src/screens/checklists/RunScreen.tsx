@@ -1,38 +1,76 @@
-import { addDays, formatDate, isCalendarDate } from '@coffee-cart/core/dates';
+import type { ChecklistRun } from '@coffee-cart/core/contracts/checklists';
+import {
+  addDays,
+  formatDate,
+  isCalendarDate,
+  type CalendarDate,
+} from '@coffee-cart/core/dates';
 import { useIsFocused } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import {
-  tickStep,
-  useChecklists,
-  useRuns,
-  type LiveRun,
-} from '../../api/checklists';
+import { useChecklists, useRuns } from '../../api/checklists';
 import { recordIn } from '../../api/record-in';
 import { useIsOwner, useToday } from '../../auth/account';
 import { Card } from '../../components/Card';
-import { CheckRow } from '../../components/CheckRow';
 import { Notice } from '../../components/Notice';
-import { QueryScreen } from '../../components/QueryScreen';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
 import { useOnline } from '../../offline/connection';
 import { RunSummary } from './RunSummary';
-import { Ticker } from './Ticker';
+import { StepRow } from './StepRow';
 
-function Run({ run }: { run: LiveRun }): ReactElement {
-  const { templateId: id, date, steps, ticks, unsent } = run;
+function Steps({ id, date }: { id: string; date: CalendarDate }): ReactElement {
+  const runs = useRuns(date, { live: useIsFocused() });
+  const template = recordIn(useChecklists(), id).data;
   const today = useToday();
   const online = useOnline();
-  const { open } = useNav();
-  const template = useChecklists().data?.find((each) => each.id === id);
-  const isOutdated =
-    date === today &&
-    template &&
-    template.steps.join('\n') !== steps.join('\n');
   // Yesterday's stays open for a close that runs past midnight.
   const isOver = date < addDays(today, -1);
+  const isOutdated = ({ steps }: ChecklistRun): boolean =>
+    date === today &&
+    template !== undefined &&
+    template.steps.join('\n') !== steps.join('\n');
+
+  return (
+    <QueryView query={recordIn(runs, id, 'templateId')}>
+      {(run) => (
+        <>
+          <Card>
+            <RunSummary run={run} />
+          </Card>
+          <Card rows>
+            {run.steps.map((step, index) => (
+              <StepRow
+                key={step}
+                templateId={id}
+                name={run.name}
+                date={date}
+                step={step}
+                {...run.ticks[index]}
+                pending={!online && run.unsent.includes(step)}
+                disabled={isOver}
+              />
+            ))}
+          </Card>
+          {isOutdated(run) && (
+            <Notice message="The steps were edited after this run began. The new ones start tomorrow, or once every tick is cleared." />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+export default function RunScreen({
+  route: { params },
+}: RouteProps<'ChecklistRun'>): ReactElement {
+  const { id } = params;
+  const today = useToday();
+  const date = isCalendarDate(params.date) ? params.date : today;
+  const template = recordIn(useChecklists(), id).data;
+  const { open } = useNav();
   const edit = {
     label: 'Edit',
     icon: Pencil,
@@ -40,55 +78,13 @@ function Run({ run }: { run: LiveRun }): ReactElement {
     needsConnection: true,
     onPress: () => open('ChecklistForm', { id }),
   };
-
   return (
     <Screen
-      title={run.name}
+      title="Checklist"
       subtitle={formatDate(date, 'long')}
-      actions={useIsOwner() && template ? [edit] : []}
+      actions={[useIsOwner() && template && edit]}
     >
-      <Card>
-        <RunSummary run={run} />
-      </Card>
-      <Card rows>
-        {steps.map((step, index) => {
-          const tick = ticks[index];
-          return (
-            <CheckRow
-              key={step}
-              label={step}
-              checked={Boolean(tick)}
-              disabled={isOver}
-              trailing={
-                <Ticker
-                  tick={tick}
-                  pending={!online && unsent.includes(step)}
-                />
-              }
-              onChange={(checked) => tickStep(run, step, checked)}
-            />
-          );
-        })}
-      </Card>
-      {isOutdated && (
-        <Notice message="The steps were edited after this run began. The new ones start tomorrow, or once every tick is cleared." />
-      )}
+      <Steps id={id} date={date} />
     </Screen>
-  );
-}
-
-export default function RunScreen({
-  route,
-}: RouteProps<'ChecklistRun'>): ReactElement {
-  const { id, date } = route.params;
-  const today = useToday();
-  const runs = useRuns(isCalendarDate(date) ? date : today, {
-    live: useIsFocused(),
-  });
-  const query = recordIn(runs, id, 'templateId');
-  return (
-    <QueryScreen title="Checklist" query={query}>
-      {(run) => <Run run={run} />}
-    </QueryScreen>
   );
 }

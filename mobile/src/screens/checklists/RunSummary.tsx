@@ -35,7 +35,9 @@ export function RunSummary({ run }: { run: ChecklistRun }): ReactElement {
       <Row gap="md">
         <IconTile icon={icon} tone={tone} />
         <Stack grow gap="none">
-          <Text variant="strong">{run.name}</Text>
+          <Text variant="strong" numberOfLines={3}>
+            {run.name}
+          </Text>
           <Text variant="small" tone="muted">
             {memberName && at
               ? `${memberName}, ${formatTime(wallClockAt(at, timeZone).time)}`

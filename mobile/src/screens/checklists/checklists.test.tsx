@@ -1,8 +1,8 @@
 import { blankRun } from '@coffee-cart/core/checklists';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press, type } from '../../../test/user';
 import { queryClient } from '../../api/query-client';
 import { page, renderApp } from '../../../test/render-app';
-import { press } from '../../../test/user';
 
 const opening = {
   id: 'o',
@@ -40,13 +40,13 @@ it('runs a list on a morning that has never been read, and sends the ticks later
 
 it('refuses a repeated step, and drops a blank one', async () => {
   const app = await renderApp('checklists/edit/o', { replies });
-  fireEvent.changeText(await screen.findByLabelText('Step 2'), 'water ');
+  await type('Step 2', 'water ');
   await press('Save');
   expect(
     await screen.findByText('This step is already in the list'),
   ).toBeVisible();
 
-  fireEvent.changeText(screen.getByLabelText('Step 2'), '');
+  await type('Step 2', '');
   await press('Save');
   await waitFor(() =>
     expect(app.server.sent('PATCH /checklists/o')[0]?.body).toEqual({
