@@ -17,10 +17,11 @@ import { useNav } from '../../navigation/use-nav';
 import { useWaiting } from '../../offline/outbox';
 import { WaitingSheet } from '../../offline/WaitingSheet';
 import { RemindersRow } from '../../reminders/RemindersRow';
+import { ROLE_NAMES } from '../team/member-labels';
 import { SignOutButton } from './SignOutButton';
 
 export default function AccountScreen(): ReactElement {
-  const { name, email } = useMember();
+  const { name, email, role } = useMember();
   const business = useBusiness();
   const isOwner = useIsOwner();
   const { open } = useNav();
@@ -39,7 +40,7 @@ export default function AccountScreen(): ReactElement {
             <Pill
               dot={false}
               tone="primary"
-              label={`${isOwner ? 'Owner' : 'Employee'} · ${business.name}`}
+              label={`${ROLE_NAMES[role]} · ${business.name}`}
             />
           </Stack>
         </Row>

@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useMonthOfLogs } from '../../api/daily-logs';
 import { useToday } from '../../auth/account';
 import { Card } from '../../components/Card';
+import { layout } from '../../components/layout';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { MonthCalendar } from '../../components/MonthCalendar';
@@ -30,9 +31,15 @@ function LogCard({
 }): ReactElement {
   return (
     <Card onPress={onPress}>
-      <Row spread>
+      <Row>
         <Text variant="section">{formatDate(log.date, 'weekday')}</Text>
-        <Text variant="small" tone="muted">
+        <Text
+          variant="small"
+          tone="muted"
+          align="right"
+          numberOfLines={1}
+          style={layout.fill}
+        >
           {log.authorName}
         </Text>
       </Row>

@@ -1,6 +1,7 @@
 import { BLANK_LOG } from '@coffee-cart/core/daily-logs';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { page, refusal, renderApp } from '../../../test/render-app';
+import { press, type } from '../../../test/user';
 
 const date = '2026-03-03';
 const theirs = {
@@ -18,9 +19,9 @@ it('keeps a log written offline, and shows what was saved meanwhile', async () =
     as: 'employee',
     replies: { 'GET /daily-logs': page([]) },
   });
-  const issues = await screen.findByLabelText('Issues');
+  await screen.findByLabelText('Issues');
   await app.goOffline();
-  fireEvent.changeText(issues, 'Late start');
+  await type('Issues', 'Late start');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 
   await app.restart();
@@ -33,8 +34,8 @@ it('keeps a log written offline, and shows what was saved meanwhile', async () =
 
   expect(await screen.findByText('No ice')).toBeVisible();
   expect(screen.getByLabelText('Weather')).toHaveDisplayValue('Fog');
-  fireEvent.press(screen.getByText('Keep both'));
-  fireEvent.press(screen.getByText('Save'));
+  await press('Keep both');
+  await press('Save');
   await waitFor(() =>
     expect(app.server.sent('POST /daily-logs')[0]?.body).toEqual({
       date,
@@ -51,8 +52,8 @@ it('keeps the words when a save fails', async () => {
       'POST /daily-logs': refusal(507, 'disk_full', 'The disk is full.'),
     },
   });
-  fireEvent.changeText(await screen.findByLabelText('Weather'), 'Hail');
-  fireEvent.press(screen.getByText('Save'));
+  await type('Weather', 'Hail');
+  await press('Save');
   expect(await screen.findByText('The disk is full.')).toBeVisible();
   expect(screen.getByLabelText('Weather')).toHaveDisplayValue('Hail');
 });

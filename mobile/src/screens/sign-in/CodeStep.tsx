@@ -9,6 +9,7 @@ import { TextField } from '../../components/form/TextField';
 import { useSaveForm } from '../../components/form/use-save-form';
 import { Notice } from '../../components/Notice';
 import { toast } from '../../components/overlays/toast';
+import { useBackButton } from '../../device/back-button';
 import { WelcomeFrame } from './WelcomeFrame';
 
 interface Props {
@@ -27,6 +28,7 @@ export function CodeStep({ email, onBack }: Props): ReactElement {
     defaultValues: { code: '' },
     save: ({ code }) => signIn({ email, code: digitsOf(code) }),
   });
+  useBackButton(onBack);
   const resend = useWrite(() => requestSignIn(email), {
     onSuccess: () => toast('A new code is on its way'),
   });

@@ -28,9 +28,10 @@ export function EmailStep({ email, onSent }: Props): ReactElement {
   const notice = useSession((session) => session.notice);
   const form = useSaveForm({
     defaultValues: { email, server: serverUrl() },
-    save: async (values, changes) => {
+    save: async (values) => {
       useSession.setState({ notice: null });
-      if (changes.server) await setServerUrl(toServerUrl(changes.server));
+      const server = toServerUrl(values.server);
+      if (server !== serverUrl()) await setServerUrl(server);
       await requestSignIn(normalizeEmail(values.email));
       rememberDestination();
     },

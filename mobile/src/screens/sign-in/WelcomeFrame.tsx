@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -14,6 +14,7 @@ import { Mark } from '../../components/Mark';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { setPageTitle } from '../../device/page';
 import { colors, radius, space } from '../../theme';
 
 interface Props {
@@ -31,6 +32,7 @@ export function WelcomeFrame({
   children,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => setPageTitle(title), [title]);
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={layout.fill}>
       <ScrollView

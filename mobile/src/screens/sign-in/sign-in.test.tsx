@@ -1,11 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import {
   BUSINESS,
   memberAs,
+  noAnswer,
   refusal,
   renderApp,
 } from '../../../test/render-app';
 import { press, type } from '../../../test/user';
+import { serverUrl } from '../../api/server-url';
 import { openStore } from '../../device/storage';
 import { enqueue } from '../../offline/outbox';
 
@@ -78,6 +81,38 @@ test('a wrong code is explained, and the screen says where codes go', async () =
   expect(
     await screen.findByText('Look in the server’s terminal'),
   ).toBeOnTheScreen();
+});
+
+test('a mistyped server address can be put back', async () => {
+  const { server } = await renderApp('', {
+    as: null,
+    replies: { ...SIGN_IN, 'POST /auth/request': noAnswer() },
+  });
+  await type('E-mail', 'ana@example.com');
+  await press('Server');
+  await type('Server address', 'typo.test');
+  await press('Send code');
+  await screen.findByText(/^Cannot reach the server/);
+  server.reply(SIGN_IN);
+  await type('Server address', 'http://cart.test');
+  await press('Send code');
+
+  await screen.findByText('Enter your code');
+  expect(serverUrl()).toBe('http://cart.test');
+});
+
+test("Android's Back leads from the code to the address", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp('', { as: null, replies: SIGN_IN });
+  listen.mockClear();
+  await type('E-mail', 'ana@example.com');
+  await press('Send code');
+  await screen.findByText('Look in the server’s terminal');
+  await act(async () => listen.mock.lastCall?.[1]({} as never));
+
+  expect(screen.getByRole('heading')).toHaveTextContent(
+    Platform.OS === 'android' ? 'Welcome' : 'Enter your code',
+  );
 });
 
 test('a link that was opened while signed out is followed afterwards', async () => {

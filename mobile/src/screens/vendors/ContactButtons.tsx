@@ -10,7 +10,7 @@ import { openLink } from '../../device/links';
 /** An extension follows a comma, which the dialer takes as a pause. */
 const dialable = (phone: string): string =>
   phone
-    .replace('(0)', '')
+    .replace(/(\+\d+\D*)\(0\)/, '$1')
     .replace(/\s*(?:ext\.?|x)\s*(?=\d)/i, ',')
     .replace(/[^\d+,]/g, '');
 

@@ -20,8 +20,9 @@ export default function VendorsScreen(): ReactElement {
     const inUseFirst = [...(vendors.data ?? [])].sort(
       (a, b) => Number(a.archived) - Number(b.archived),
     );
-    return createSearch(inUseFirst, ({ name, email, notes }) => [
+    return createSearch(inUseFirst, ({ name, phone, email, notes }) => [
       name,
+      phone,
       email,
       notes,
     ]);
