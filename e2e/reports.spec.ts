@@ -47,6 +47,7 @@ test('check 10: the insurance report prints both machines with their photos, and
   await page.unroute('**/photos/*');
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.frameLocator('iframe').getByText('EM-1042')).toBeVisible();
+  await page.reload();
 
   const pdf = await printToPdf(page);
   const text = pdfText(pdf);

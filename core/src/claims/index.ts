@@ -94,7 +94,7 @@ function faultSection({ fault, logs, business, photos }: ClaimFile): Content {
       ],
       ['Repaired by', repair?.vendorName],
     ]),
-    fault.note && paragraph(fault.note),
+    fault.note && [html`<h3>What went wrong</h3>`, paragraph(fault.note)],
     html`<div class="photos">
       ${fault.photoKeys.map((key, at) => photo(photos, key, `Fault photo ${at + 1}`))}
     </div>`,

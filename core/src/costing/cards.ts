@@ -1,6 +1,12 @@
 import type { Line, MenuOption } from '../contracts/menu';
-import { exact, toDecimal, type Decimal, type Exact } from '../numbers';
-import { listNames } from '../text';
+import {
+  exact,
+  formatQuantity,
+  toDecimal,
+  type Decimal,
+  type Exact,
+} from '../numbers';
+import { fold, listNames } from '../text';
 import { conversion, formatAmount, type Unit } from '../units';
 import { sourceId, type BatchRecipe } from './book';
 
@@ -9,27 +15,38 @@ export type RecipeRow<L extends Line> = Omit<L, 'quantity'> & {
   quantities: (Decimal | null)[];
 };
 
-/** Lays the sizes' lines side by side, as the editor and the cards show them. */
+/**
+ * Lays the sizes' lines side by side, as the editor and the cards show them.
+ * What only a later size has keeps its place, so the cups stay together.
+ */
 export function recipeRows<L extends Line>(
   sizes: readonly { lines: readonly L[] }[],
 ): RecipeRow<L>[] {
   const rows: RecipeRow<L>[] = [];
   sizes.forEach(({ lines }, column) => {
+    const unplaced: RecipeRow<L>[] = [];
     for (const { quantity, ...line } of lines) {
-      let row = rows.find(
+      const at = rows.findIndex(
         (other) =>
           sourceId(other) === sourceId(line) &&
           other.unit === line.unit &&
           other.quantities[column] === null,
       );
-      if (!row) {
-        row = { ...line, quantities: sizes.map(() => null) };
-        rows.push(row);
-      }
+      const row = rows[at] ?? { ...line, quantities: sizes.map(() => null) };
       row.quantities[column] = quantity;
+      if (at < 0) unplaced.push(row);
+      else rows.splice(at, 0, ...unplaced.splice(0));
     }
+    rows.push(...unplaced);
   });
   return rows;
+}
+
+/** A quantity as a barista reads it: `18 g`, and for a lid just `1`. */
+export function cardAmount(quantity: Decimal, unit: Unit): string {
+  return unit === 'each'
+    ? formatQuantity(quantity)
+    : formatAmount(quantity, unit);
 }
 
 /** The batch's lines for another amount; null if the units do not convert. */
@@ -55,14 +72,19 @@ export function methodSteps(method: string): string[] {
     .filter(Boolean);
 }
 
-/** `Oat milk instead of Whole milk`, `Add 18 g Espresso beans`. */
+/** What goes under its name: `Instead of Whole milk`, `Add 18 g Beans`. */
 export function describeOption({
+  name,
   swap,
   lines,
-}: Pick<MenuOption, 'swap' | 'lines'>): string {
-  if (swap) return `${swap.to.name} instead of ${swap.from.name}`;
+}: Pick<MenuOption, 'name' | 'swap' | 'lines'>): string {
+  if (swap) {
+    const instead =
+      fold(name) === fold(swap.to.name) ? 'Instead' : `${swap.to.name} instead`;
+    return `${instead} of ${swap.from.name}`;
+  }
   const additions = lines.map(
-    (line) => `${formatAmount(line.quantity, line.unit)} ${line.name}`,
+    (line) => `${cardAmount(line.quantity, line.unit)} ${line.name}`,
   );
   return lines.length > 0
     ? `Add ${listNames(additions, lines.length)}`

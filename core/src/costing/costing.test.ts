@@ -341,6 +341,23 @@ describe('sizes and options', () => {
     ]);
   });
 
+  it('keeps a later size’s own cup beside the first’s, ahead of the lid', () => {
+    const rows = recipeRows([
+      size('S', '4', '18 g Beans', '1 each Small', '1 each Lid'),
+      size(
+        'L',
+        '5',
+        '18 g Beans',
+        '1 each Large',
+        '1 each Lid',
+        '1 each Straw',
+      ),
+    ]);
+    expect(rows.map((row) => row.inventoryItemId).join(' ')).toBe(
+      'Beans Small Large Lid Straw',
+    );
+  });
+
   it('reports a price that only a swap feels', () => {
     const drinks = [{ ...latte, sizes: [small], optionIds: ['oat'] }, latte];
     const changes = costChanges(

@@ -80,10 +80,10 @@ export function percentOf(
   return part && whole && whole.gt(0) ? over(times(part, '100'), whole) : null;
 }
 
-/** `Target 70% · prices include 20% tax`. */
+/** `Target 70% after 20% tax`. */
 export function describePricing(pricing: Pricing): string {
   const target = `Target ${formatQuantity(pricing.targetMarginPercent)}%`;
   return pricing.pricesIncludeTax
-    ? `${target} · prices include ${pricing.taxPercent}% tax`
+    ? `${target} after ${pricing.taxPercent}% tax`
     : target;
 }

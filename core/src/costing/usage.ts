@@ -98,6 +98,24 @@ export function itemIdsIn(
   return ids;
 }
 
+/** The batches that the drinks and their options are made from, at any depth. */
+export function batchesBehind<B extends BatchRecipe>({
+  drinks,
+  options,
+  batches,
+}: Omit<Recipes, 'batches'> & { batches: readonly B[] }): B[] {
+  const all = byId(batches);
+  const offered = new Set(drinks.flatMap(({ optionIds }) => optionIds));
+  const direct = [
+    ...drinks.flatMap(({ sizes }) => sizes.flatMap(({ lines }) => lines)),
+    ...options
+      .filter(({ id }) => offered.has(id))
+      .flatMap((option) => optionSources<Source>(option)),
+  ].flatMap((source) => all.get(sourceId(source)) ?? []);
+  const used = new Set(walkBatches(direct, (id) => all.get(id)).order);
+  return batches.filter((batch) => used.has(batch));
+}
+
 /** The units that could be measured out before a change, and cannot after. */
 export function lostUnits(before: Measurable, after: Measurable): Unit[] {
   const kept = unitsFor(after);

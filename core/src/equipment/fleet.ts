@@ -35,13 +35,14 @@ export function matchesFilter(
 
 function urgency(machine: Equipment, today: CalendarDate): number {
   if (machine.status === 'retired') return -1;
-  if (machine.status === 'needs_repair') return 4;
-  if (machine.status === 'in_repair') return 3;
+  if (machine.status === 'needs_repair') return 5;
+  if (machine.status === 'in_repair') return 4;
+  if (machine.nextCare && machine.nextCare.nextDue < today) return 3;
   if (hasCareDue(machine, today)) return 2;
   return machine.endingCover ? 1 : 0;
 }
 
-/** Broken, care due, cover ending, the rest, retired; ties keep their order. */
+/** Broken, care overdue, care due, cover ending, the rest, retired; ties keep their order. */
 export function attentionFirst(
   machines: readonly Equipment[],
   today: CalendarDate,

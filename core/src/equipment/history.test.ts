@@ -35,6 +35,19 @@ describe('downtime', () => {
     expect(statusBeforeRetiring(history([1, 'retired']))).toBe('active');
   });
 
+  it('is one outage when the machine comes back still broken', () => {
+    const changes = history(
+      [1, 'needs_repair'],
+      [3, 'retired'],
+      [10, 'needs_repair'],
+    );
+    expect(downtimeOf(changes, at(11))).toEqual({
+      totalMs: 3 * HOUR,
+      outages: 1,
+      since: at(1),
+    });
+  });
+
   it('is told in its two largest units', () => {
     expect(
       [0, 0.75, 3, 3.5, 24, 52.5].map((h) => describeDuration(h * HOUR)),

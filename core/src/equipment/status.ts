@@ -11,23 +11,24 @@ export function isDown(status: EquipmentStatus): boolean {
   return status === 'needs_repair' || status === 'in_repair';
 }
 
-/** An outage runs from going down until the machine works or is retired. */
+/**
+ * An outage runs from going down until the machine works. Retiring it stops
+ * the clock, and bringing it back still broken carries the same outage on.
+ */
 export function downtimeOf(newestFirst: History, now: Instant): Downtime {
   const downtime: Downtime = { totalMs: 0, outages: 0, since: null };
-  const countUntil = (end: Instant): void => {
-    const start = downtime.since ?? end;
-    downtime.totalMs += Math.max(Date.parse(end) - Date.parse(start), 0);
-  };
-  for (const { status, at } of [...newestFirst].reverse()) {
-    if (!isDown(status)) {
-      countUntil(at);
-      downtime.since = null;
-    } else if (downtime.since === null) {
-      downtime.since = at;
-      downtime.outages += 1;
+  let outageStart: Instant | null = null;
+  const changes = [...newestFirst].reverse();
+  changes.forEach(({ status, at }, index) => {
+    if (status === 'active') outageStart = null;
+    if (isDown(status)) {
+      if (outageStart === null) downtime.outages += 1;
+      outageStart ??= at;
+      const until = changes[index + 1]?.at ?? now;
+      downtime.totalMs += Math.max(Date.parse(until) - Date.parse(at), 0);
     }
-  }
-  countUntil(now);
+    downtime.since = isDown(status) ? outageStart : null;
+  });
   return downtime;
 }
 

@@ -1,5 +1,6 @@
 import { encode } from 'uqr';
 import { detail, html, printPage, type Html } from '../reports';
+import { inPairs } from '../reports/parts';
 import { countOf } from '../text';
 import { labelAddress } from './address';
 
@@ -9,9 +10,6 @@ export interface LabelledMachine {
   serial: string | null;
   location: string | null;
 }
-
-// Rows of their own, since printers split a grid's cells across pages.
-const LABELS_PER_ROW = 2;
 
 const CSS = `
 .labels { display: flex; break-inside: avoid; margin-top: -0.5pt; }
@@ -58,17 +56,11 @@ export function labelSheet(
         </div>
       </div>`,
   );
-  const rows: Html[] = [];
-  for (let at = 0; at < labels.length; at += LABELS_PER_ROW) {
-    rows.push(
-      html`<div class="labels">${labels.slice(at, at + LABELS_PER_ROW)}</div>`,
-    );
-  }
   return printPage({
     title: 'Equipment labels',
     businessName: business.name,
     subtitle: `${countOf(labels.length, 'label')}. Cut along the dashes.`,
-    body: rows,
+    body: inPairs('labels', labels),
     css: CSS,
   });
 }

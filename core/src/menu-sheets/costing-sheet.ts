@@ -17,10 +17,12 @@ import {
   type RecipeBook,
   type SizeRecipe,
 } from '../costing';
+import { batchesBehind } from '../costing/usage';
 import { formatDate, type CalendarDate } from '../dates';
 import {
   formatMoney,
   formatPercent,
+  formatQuantity,
   type Decimal,
   type Exact,
 } from '../numbers';
@@ -35,6 +37,7 @@ import {
   type Content,
   type Html,
 } from '../reports';
+import { inPairs } from '../reports/parts';
 import { formatAmount } from '../units';
 
 const TONES = {
@@ -44,9 +47,16 @@ const TONES = {
   on_target: 'good',
 } as const satisfies Record<Standing, string>;
 
+const CSS = `
+th, td { padding: 3pt 5pt; }
+.breakdowns { display: flex; gap: 18pt; break-inside: avoid; font-size: 9pt; }
+.breakdown { width: calc(50% - 9pt); }
+.breakdown p { margin: 2pt 5pt; }
+`;
+
 const columns = (first: string, ...numeric: string[]) => [
   { label: first },
-  ...numeric.map((label) => ({ label, numeric: true, width: '13%' })),
+  ...numeric.map((label) => ({ label, numeric: true, width: '12%' })),
 ];
 
 interface Sheet {
@@ -83,6 +93,7 @@ function summaryRow(
     money(cost.total),
     money(profit),
     formatPercent(marginPercent),
+    `${formatQuantity(pricing.targetMarginPercent)}%`,
     standing !== 'on_target' && money(suggestedPrice(cost.total, pricing)),
   ];
 }
@@ -154,7 +165,7 @@ export function costingSheetPage(
       pricing: pricingFor(drink, book.pricing),
     })),
   );
-  const batches = book.batches.map((batch) =>
+  const batches = batchesBehind(book).map((batch) =>
     breakdown(
       `${batch.name}, ${formatAmount(batch.yieldQuantity, batch.yieldUnit)}`,
       batch.lines,
@@ -166,7 +177,7 @@ export function costingSheetPage(
     title: 'Costing sheet',
     businessName: business.name,
     subtitle: `${formatDate(today)} · ${describePricing(book.pricing)}`,
-    css: '.breakdown { break-inside: avoid; }',
+    css: CSS,
     body: [
       table({
         columns: columns(
@@ -175,23 +186,27 @@ export function costingSheetPage(
           'Cost',
           'Profit',
           'Margin',
+          'Target',
           'Suggested',
         ),
         rows: servings.map((serving) => summaryRow(serving, sheet)),
       }),
       section(
         'Recipes',
-        servings.map((serving) =>
-          breakdown(
-            serving.name,
-            serving.size.lines,
-            serving.cost,
-            sheet,
-            optionNotes(serving, sheet),
+        inPairs(
+          'breakdowns',
+          servings.map((serving) =>
+            breakdown(
+              serving.name,
+              serving.size.lines,
+              serving.cost,
+              sheet,
+              optionNotes(serving, sheet),
+            ),
           ),
         ),
       ),
-      batches.length > 0 && section('Batches', batches),
+      batches.length > 0 && section('Batches', inPairs('breakdowns', batches)),
     ],
   });
 }

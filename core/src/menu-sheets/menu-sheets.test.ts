@@ -17,16 +17,24 @@ it('prints each size, each line and what is missing on the costing sheet', () =>
         item('Milk', '1 ml for 0.002'),
         item('Tea', null),
       ],
-      batches: [batch('Chai', '1 l', '30 g Tea')],
-      drinks: [latte],
+      batches: [
+        batch('Brew', '1 l', '30 g Tea'),
+        batch('Base', '1 l', '1 l @Brew'),
+        batch('Unused', '1 l', '1 l Milk'),
+      ],
+      drinks: [latte, drink('Chai', '4', '200 ml @Base')],
     }),
     business,
     '2026-06-01',
   );
   expect(page).not.toContain('<b>');
-  expect(textOf(page)).toContain('Below target $2.00 $0.94 $1.06 53.0% $3.15');
+  expect(textOf(page)).toContain(
+    'Below target $2.00 $0.94 $1.06 53.0% 70% $3.15',
+  );
   expect(textOf(page)).toContain('Beans 18 g $0.54 57.4%');
   expect(textOf(page)).toContain('Tea has no price');
+  expect(textOf(page)).toMatch(/Brew, 1 l.*Base, 1 l/i);
+  expect(page).not.toContain('Unused');
 });
 
 it('prints quantities and steps on a card, and no money', () => {

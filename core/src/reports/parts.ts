@@ -84,6 +84,16 @@ export function section(title: string, ...parts: Content[]): Html {
   </section>`;
 }
 
+/** Two to a row. Rows of their own, since printers split a grid's cells across pages. */
+export function inPairs(className: string, parts: readonly Html[]): Html[] {
+  return parts
+    .filter((_, at) => at % 2 === 0)
+    .map(
+      (left, row) =>
+        html`<div class="${className}">${left}${parts[2 * row + 1]}</div>`,
+    );
+}
+
 /** Keeps the line breaks that the writer typed. */
 export const paragraph = (text: Content): Html => html`<p>${text}</p>`;
 

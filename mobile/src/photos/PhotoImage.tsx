@@ -69,6 +69,8 @@ export function PhotoImage({
           accessibilityLabel={label ?? ''}
           contentFit={fit}
           cachePolicy="memory-disk"
+          // Lists already mount only what is near, and a browser's laziness shows.
+          loading="eager"
           allowDownscaling={!zoomable}
           onLoad={(loaded) => onSize?.(loaded.source)}
           onError={() => setFailed((before) => [...before, attempt(best)])}

@@ -1,25 +1,23 @@
+import { formatDate, type CalendarDate } from '@coffee-cart/core/dates';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
+import { useToday } from '../../auth/account';
 import { colors, space } from '../../theme';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
 export interface Point {
-  /** The position along the bottom, such as a date's milliseconds. */
-  x: number;
+  date: CalendarDate;
   value: number;
-  label: string;
   /** The value as people read it. */
   text: string;
 }
 
 interface Props {
   label: string;
-  /** In order of `x`. */
+  /** Oldest first. Of several on one day, the last counts. */
   points: readonly Point[];
-  /** Holds each value until the next, as a price does. */
-  stepped?: boolean;
 }
 
 const HEIGHT = 130;
@@ -38,45 +36,46 @@ function scale(
     from + (to - from) * (range ? (value - least) / range : 0.5);
 }
 
-export function LineChart({
-  label,
-  points,
-  stepped = false,
-}: Props): ReactElement | null {
+/** A price over time: each value holds until the next, and the last until today. */
+export function LineChart({ label, points: all }: Props): ReactElement | null {
+  const today = useToday();
   const [width, setWidth] = useState(0);
+  const points = all
+    .filter(({ date }, at) => date !== all[at + 1]?.date)
+    .filter(({ value }, at, daily) => value !== daily[at - 1]?.value);
   const [first] = points;
   const last = points.at(-1);
   if (!first || !last) return null;
 
-  const toX = scale(
-    points.map(({ x }) => x),
-    MARGIN,
-    width - MARGIN,
-  );
+  const end = last.date > today ? last.date : today;
+  const toX = scale([first.date, end].map(Date.parse), MARGIN, width - MARGIN);
   const toY = scale(
     points.map(({ value }) => value),
     HEIGHT - 2 * MARGIN,
     MARGIN,
   );
-  const dots = points.map(({ x, value }) => ({ cx: toX(x), cy: toY(value) }));
-  const line = dots
-    .map(({ cx, cy }, index) => {
-      if (index === 0) return `M${cx} ${cy}`;
-      return stepped ? `H${cx}V${cy}` : `L${cx} ${cy}`;
-    })
-    .join('');
+  const dots = points.map(({ date, value }) => ({
+    cx: toX(Date.parse(date)),
+    cy: toY(value),
+  }));
+  const steps = dots.map(({ cx, cy }, index) =>
+    index === 0 ? `M${cx} ${cy}` : `H${cx}V${cy}`,
+  );
+  const line = `${steps.join('')}H${toX(Date.parse(end))}`;
+  const from = formatDate(first.date);
+  const until = end === today ? 'Today' : formatDate(end);
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`${label}: from ${first.text} (${first.label}) to ${last.text} (${last.label})`}
+      aria-label={`${label}: from ${first.text} (${from}) to ${last.text} (${until})`}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={{ gap: space.xs }}
     >
       <Svg width="100%" height={HEIGHT}>
         <Path
-          d={`${line}V${HEIGHT}H${toX(first.x)}Z`}
+          d={`${line}V${HEIGHT}H${toX(Date.parse(first.date))}Z`}
           fill={colors.primaryTint}
         />
         <Line
@@ -103,12 +102,12 @@ export function LineChart({
         <Text variant="caption" tone="muted">
           {first.text}
           {'\n'}
-          {first.label}
+          {from}
         </Text>
         <Text variant="caption" tone="muted" align="right">
           {last.text}
           {'\n'}
-          {last.label}
+          {until}
         </Text>
       </Row>
     </View>

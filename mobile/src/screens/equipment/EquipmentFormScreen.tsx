@@ -1,8 +1,6 @@
 import type { EquipmentDetail } from '@coffee-cart/core/contracts/equipment';
-import { withSameSerial } from '@coffee-cart/core/equipment';
-import { listNames } from '@coffee-cart/core/text';
 import type { ReactElement } from 'react';
-import { FormProvider, useWatch, type Control } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import {
   createEquipment,
   deleteEquipment,
@@ -21,7 +19,6 @@ import { MoneyField } from '../../components/form/MoneyField';
 import { PickerField } from '../../components/form/PickerField';
 import { TextField } from '../../components/form/TextField';
 import { useSaveForm } from '../../components/form/use-save-form';
-import { Notice } from '../../components/Notice';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -30,32 +27,11 @@ import { useNav } from '../../navigation/use-nav';
 import { attachPhotos } from '../../photos';
 import { VendorField } from '../vendors/VendorField';
 import { wordsInUse } from './looks';
-import {
-  machineInput,
-  machineValues,
-  type MachineValues,
-} from './machine-values';
+import { machineInput, machineValues } from './machine-values';
 import { PhotosField } from './PhotosField';
+import { SameSerial } from './SameSerial';
 import { TermFields } from './TermFields';
 import { ValueFields } from './ValueFields';
-
-function RepeatedSerial({
-  control,
-  id,
-}: {
-  control: Control<MachineValues>;
-  id?: string;
-}): ReactElement | null {
-  const serial = useWatch({ control, name: 'serial' });
-  const twins = withSameSerial(useEquipmentList().data ?? [], { id, serial });
-  if (twins.length === 0) return null;
-  return (
-    <Notice
-      tone="warning"
-      message={`Same serial number as ${listNames(twins.map(({ name }) => name))}. You can still save.`}
-    />
-  );
-}
 
 function Removal({
   machine,
@@ -103,7 +79,10 @@ function MachineForm({ machine }: { machine?: EquipmentDetail }): ReactElement {
     },
   });
   const { control } = form;
-  const purchaseDate = useWatch({ control, name: 'purchaseDate' });
+  const [purchaseDate, serial] = useWatch({
+    control,
+    name: ['purchaseDate', 'serial'],
+  });
   const mainCover = machine?.covers.find(({ isMain }) => isMain);
   const hasOnlyOtherCovers = !mainCover && Boolean(machine?.covers.length);
 
@@ -122,7 +101,7 @@ function MachineForm({ machine }: { machine?: EquipmentDetail }): ReactElement {
         kind="code"
         nullable
       />
-      <RepeatedSerial control={control} id={machine?.id} />
+      <SameSerial id={machine?.id} serial={serial} />
       <Columns>
         <DateField
           control={control}

@@ -77,6 +77,14 @@ export default function EquipmentScreen({
           ? 'Add a machine to keep its warranty, care and repairs in one place.'
           : 'Machines show here once an owner adds them.',
         action: isOwner ? { ...add, label: 'Add a machine' } : undefined,
+        children: isOwner && (
+          <Button
+            label="Import a spreadsheet"
+            variant="text"
+            needsConnection
+            onPress={() => open('Import', { kind: 'equipment' })}
+          />
+        ),
       };
 
   return (

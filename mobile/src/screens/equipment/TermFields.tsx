@@ -12,6 +12,7 @@ import {
 import type { Decimal } from '@coffee-cart/core/numbers';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { useToday } from '../../auth/account';
 import { DateField } from '../../components/form/DateField';
 import { NumberField } from '../../components/form/NumberField';
 import { SelectField } from '../../components/form/SelectField';
@@ -84,6 +85,7 @@ export function TermFields({
   optional,
 }: Props): ReactElement {
   const { control } = useFormContext<TermValues>();
+  const today = useToday();
   const [term, endDate, months] = useWatch({
     control,
     name: ['term', 'endDate', 'months'],
@@ -103,7 +105,11 @@ export function TermFields({
         options={
           optional ? [{ value: 'none', label: 'No warranty' }, ...TERMS] : TERMS
         }
-        hint={lastDay ? `Ends ${formatDate(lastDay)}` : undefined}
+        hint={
+          lastDay
+            ? `${lastDay < today ? 'Ended' : 'Ends'} ${formatDate(lastDay)}`
+            : undefined
+        }
         validate={() => (term === 'date' ? undefined : problem)}
       />
       {term === 'date' && (

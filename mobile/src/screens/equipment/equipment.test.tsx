@@ -132,3 +132,24 @@ it('sends only what changed, and keeps it when the save is refused', async () =>
   });
   expect(screen.getByDisplayValue('MW-66')).toBeTruthy();
 });
+
+it('offers a fault report for a machine first opened with no signal', async () => {
+  const app = await renderApp('equipment', { as: 'employee', replies });
+  await screen.findByText('Needs repair');
+  await app.goOffline();
+  await press(/Fridge/);
+  await screen.findByText('Not on this device yet');
+  await press('Report a fault');
+  expect(app.route().params).toEqual({ equipmentId: 'f1' });
+});
+
+it('leads from an empty list to the import', async () => {
+  const app = await renderApp('equipment', {
+    replies: { 'GET /equipment': page([]) },
+  });
+  await press('Import a spreadsheet');
+  expect(app.route()).toMatchObject({
+    name: 'Import',
+    params: { kind: 'equipment' },
+  });
+});

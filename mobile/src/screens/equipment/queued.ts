@@ -1,5 +1,6 @@
 import type {
   Equipment,
+  EquipmentStatus,
   ReportFault,
 } from '@coffee-cart/core/contracts/equipment';
 import type {
@@ -83,12 +84,14 @@ export async function logCare(
   });
 }
 
-/** The reports that `query` does not show yet. */
-export function useQueuedFaults(
+/** The reports that `query` does not show yet, and the status that they make. */
+export function useStatusAfterQueue(
   query: Read,
-  machineId?: string,
-): QueueEntry<ReportFault>[] {
-  return useQueued<ReportFault>(FAULT, query, machineId);
+  { id, status }: Pick<Equipment, 'id' | 'status'>,
+): { status: EquipmentStatus; reports: QueueEntry<ReportFault>[] } {
+  const reports = useQueued<ReportFault>(FAULT, query, id);
+  const goesDown = reports.length > 0 && status === 'active';
+  return { status: goesDown ? 'needs_repair' : status, reports };
 }
 
 /** The entries that `query` lacks, and the ids of those it should have lost. */

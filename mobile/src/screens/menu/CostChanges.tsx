@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useMoney } from '../../auth/account';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/use-nav';
 import { FirstFew } from './FirstFew';
@@ -39,11 +40,7 @@ export function CostChanges({ changes, onLeave }: Props): ReactElement | null {
               key={index}
               title={`${servingName(name, sizeName)}${optionName ? ` with ${optionName}` : ''}`}
               subtitle={`Cost ${cost(before.cost)} → ${cost(after.cost)}`}
-              trailing={
-                after.standing !== 'on_target' && (
-                  <StandingPill standing={after.standing} />
-                )
-              }
+
               onPress={() => {
                 onLeave?.();
                 open('Drink', { id: menuItemId, size: sizeName || undefined });
@@ -53,10 +50,15 @@ export function CostChanges({ changes, onLeave }: Props): ReactElement | null {
                 Margin {formatPercent(before.marginPercent)} →{' '}
                 {formatPercent(after.marginPercent)}
               </Text>
-              {isBelow && (
-                <Text variant="small" tone="muted">
-                  Suggested price {money(after.suggestedPrice)}
-                </Text>
+              {after.standing !== 'on_target' && (
+                <Row wrap>
+                  <StandingPill standing={after.standing} />
+                  {isBelow && (
+                    <Text variant="small" tone="muted">
+                      Suggested {money(after.suggestedPrice)}
+                    </Text>
+                  )}
+                </Row>
               )}
             </ListRow>
           );

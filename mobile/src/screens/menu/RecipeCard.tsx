@@ -1,6 +1,5 @@
 import type { RecipeLine } from '@coffee-cart/core/contracts/menu';
-import { methodSteps } from '@coffee-cart/core/costing';
-import { formatAmount } from '@coffee-cart/core/units';
+import { cardAmount, methodSteps } from '@coffee-cart/core/costing';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -46,7 +45,7 @@ export function RecipeCard({ lines, method }: Props): ReactElement {
                   {name}
                 </Text>
                 <Text variant="title" tone="primary" numeric>
-                  {formatAmount(quantity, unit)}
+                  {cardAmount(quantity, unit)}
                 </Text>
               </Line>
             </Fragment>

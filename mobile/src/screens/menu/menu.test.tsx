@@ -4,6 +4,8 @@ import { drink, item, PRICING } from '../../../../core/test/recipe-book';
 import { page, refusal, renderApp } from '../../../test/render-app';
 import { press, type } from '../../../test/user';
 
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
 const ingredients = [
   item('Beans', '1 g for 0.03'),
   item('Milk', '1 ml for 0.002'),
@@ -120,4 +122,35 @@ it('tries a price without saving it', async () => {
   await renderApp('what-if?inventoryItemId=Beans', { replies });
   await type('By', '12');
   expect(await screen.findByText('Margin 76.5% → 74.9%')).toBeTruthy();
+});
+
+it('charts the cost up to today', async () => {
+  const point = (date: string, cost: string) => ({
+    date,
+    costs: [cost],
+    estimated: false,
+  });
+  await renderApp('menu/Latte', {
+    replies: {
+      ...replies,
+      'GET /menu-items/:id/cost-history': page([
+        point('2026-01-05', '0.9'),
+        point('2026-03-01', '0.94'),
+      ]),
+    },
+  });
+  expect(
+    await screen.findByLabelText(
+      'Cost over time: from $0.90 (Jan 5, 2026) to $0.94 (Today)',
+    ),
+  ).toBeTruthy();
+});
+
+it('prints the drinks that the board is narrowed to', async () => {
+  await renderApp('menu?show=below_target', { replies });
+  await press('Print');
+  await press(/^Costing sheet/);
+  const { html } = (await screen.findByLabelText(/^Preview of/)).props.source;
+  expect(html).toContain('Flat white');
+  expect(html).not.toContain('Latte');
 });

@@ -1,4 +1,4 @@
-import { isLoopback, labelSheet } from '@coffee-cart/core/labels';
+import { isLoopback } from '@coffee-cart/core/labels';
 import { countOf } from '@coffee-cart/core/text';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactElement } from 'react';
@@ -14,7 +14,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
-import { usePrintPreview } from '../../print';
+import { toChoice } from './label-choice';
 
 export default function EquipmentLabelsScreen({
   route,
@@ -22,7 +22,7 @@ export default function EquipmentLabelsScreen({
   const onlyId = route.params?.equipmentId;
   const { open } = useNav();
   const business = useBusiness();
-  const preview = usePrintPreview();
+
   const equipment = useEquipmentList();
   const machines =
     equipment.data?.filter(
@@ -47,10 +47,10 @@ export default function EquipmentLabelsScreen({
             icon={QrCode}
             disabled={chosen.length === 0}
             onPress={() =>
-              preview({
-                title: 'Equipment labels',
-                html: async () => labelSheet(chosen, business),
-              })
+              open(
+                'LabelsPdf',
+                picked === 'all' ? undefined : { only: toChoice(picked) },
+              )
             }
           />
         )

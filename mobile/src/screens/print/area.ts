@@ -1,23 +1,43 @@
 import type { Area } from '../../navigation/area';
+import type { BoardView } from '../menu/board/board';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    PrintPreview: undefined;
     EquipmentLabels: { equipmentId?: string } | undefined;
+    LabelsPdf: { only?: string } | undefined;
+    ClaimPdf: { equipmentId: string; faultId: string };
+    InsurancePdf: undefined;
+    MenuPdf: BoardView & { sheet: 'cards' | 'costing'; drinkId?: string };
+    BatchPdf: { id: string; quantity?: string; unit?: string };
   }
 }
 
 export const printArea: Area = {
-  audience: 'staff',
+  audience: 'owners',
   screens: {
     EquipmentLabels: {
       path: 'labels',
-      audience: 'owners',
       load: () => import('./EquipmentLabelsScreen'),
     },
-    PrintPreview: {
-      path: 'preview',
-      load: () => import('./PrintPreviewScreen'),
+    LabelsPdf: {
+      path: 'print/labels',
+      load: () => import('./LabelsPdfScreen'),
+    },
+    ClaimPdf: {
+      path: 'print/claim/:equipmentId/:faultId',
+      load: () => import('./ClaimPdfScreen'),
+    },
+    InsurancePdf: {
+      path: 'print/insurance',
+      load: () => import('./InsurancePdfScreen'),
+    },
+    MenuPdf: {
+      path: 'print/menu/:sheet',
+      load: () => import('./MenuPdfScreen'),
+    },
+    BatchPdf: {
+      path: 'print/batch/:id',
+      load: () => import('./BatchPdfScreen'),
     },
   },
 };

@@ -1,12 +1,11 @@
 import type { InsuranceReport } from '@coffee-cart/core/contracts/reports';
 import { formatDate } from '@coffee-cart/core/dates';
-import { insurancePage, photoKeysOf } from '@coffee-cart/core/insurance';
 import { countOf, listNames } from '@coffee-cart/core/text';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { fetchInsuranceReport, useInsuranceReport } from '../../api/reports';
-import { useBusiness, useMoney, useToday } from '../../auth/account';
+import { useInsuranceReport } from '../../api/reports';
+import { useMoney } from '../../auth/account';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -17,29 +16,11 @@ import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useNav } from '../../navigation/use-nav';
-import { inlinePhotos, usePrintPreview } from '../../print';
 
 function InsuranceCard({ report }: { report: InsuranceReport }): ReactElement {
   const { asOf, equipment, inventory, total } = report;
   const { open } = useNav();
   const { money } = useMoney();
-  const business = useBusiness();
-  const today = useToday();
-  const preview = usePrintPreview();
-
-  const makePdf = (): void =>
-    preview({
-      title: `Insurance report ${today}`,
-      html: async (building) => {
-        const fresh = await fetchInsuranceReport();
-        return insurancePage(
-          fresh,
-          business,
-          await inlinePhotos(photoKeysOf(fresh), 'thumbnail', building),
-        );
-      },
-    });
-
   const lines = [...equipment.lines, ...inventory.lines];
   if (lines.length === 0) {
     return (
@@ -83,7 +64,7 @@ function InsuranceCard({ report }: { report: InsuranceReport }): ReactElement {
         label="Make the PDF"
         icon={FileText}
         needsConnection
-        onPress={makePdf}
+        onPress={() => open('InsurancePdf')}
       />
     </Card>
   );

@@ -59,9 +59,8 @@ export function PriceHistory({ item, prices }: Props): ReactElement {
       const cost = costs[index];
       return cost
         ? {
-            x: Date.parse(date),
+            date,
             value: cost.valueOf(),
-            label: formatDate(date),
             text: formatCostPer(cost, item.unit, currency),
           }
         : [];
@@ -81,8 +80,8 @@ export function PriceHistory({ item, prices }: Props): ReactElement {
 
   return (
     <Stack gap="xs">
-      {points[0]?.x !== points.at(-1)?.x && (
-        <LineChart label="Unit cost over time" points={points} stepped />
+      {points[0]?.date !== points.at(-1)?.date && (
+        <LineChart label="Unit cost over time" points={points} />
       )}
       {prices.slice(0, shown).map((price, index) => (
         <ListRow

@@ -1,26 +1,21 @@
 import { formatDate } from '@coffee-cart/core/dates';
-import {
-  VALUE_BASIS_LABELS,
-  withSameSerial,
-} from '@coffee-cart/core/equipment';
-import { listNames } from '@coffee-cart/core/text';
+import { VALUE_BASIS_LABELS } from '@coffee-cart/core/equipment';
 import type { ReactElement } from 'react';
-import { useEquipmentList } from '../../../api/equipment';
 import { useMoney } from '../../../auth/account';
 import { Card } from '../../../components/Card';
 import { KeyValue } from '../../../components/KeyValue';
-import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { MachineProps } from '../editing';
+import { SameSerial } from '../SameSerial';
 
 /** The record itself. What is not known takes no room. */
 export function FactsSection({
   machine,
 }: Pick<MachineProps, 'machine'>): ReactElement | null {
   const { money } = useMoney();
-  const twins = withSameSerial(useEquipmentList().data ?? [], machine);
+
   const { purchaseDate, purchasePrice, value, valueBasis, notes } = machine;
   const facts = Object.entries({
     Make: machine.make,
@@ -49,12 +44,7 @@ export function FactsSection({
             </Stack>
           </KeyValue>
         )}
-        {twins.length > 0 && (
-          <Notice
-            tone="warning"
-            message={`Same serial number as ${listNames(twins.map(({ name }) => name))}.`}
-          />
-        )}
+        <SameSerial id={machine.id} serial={machine.serial} />
         {notes ? <Text selectable>{notes}</Text> : null}
       </Card>
     </Section>

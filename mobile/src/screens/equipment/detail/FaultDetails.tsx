@@ -11,9 +11,9 @@ import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useNav } from '../../../navigation/use-nav';
 import { PhotoRow } from '../../../photos';
 import type { Tone } from '../../../theme';
-import { useClaimPdf } from '../../print/use-claim-pdf';
 import type { MachineProps } from '../editing';
 import { line } from '../looks';
 
@@ -30,7 +30,7 @@ export function FaultDetails({
 }: MachineProps & { fault: Fault }): ReactElement {
   const isOwner = useIsOwner();
   const { money } = useMoney();
-  const makeClaimPdf = useClaimPdf();
+  const { open } = useNav();
   const { claim, coverage } = fault;
   const hasWarranty = machine.covers.length > 0;
   return (
@@ -62,7 +62,9 @@ export function FaultDetails({
             variant="tinted"
             compact
             needsConnection
-            onPress={() => makeClaimPdf(machine.id, fault.id)}
+            onPress={() =>
+              open('ClaimPdf', { equipmentId: machine.id, faultId: fault.id })
+            }
           />
           <Button
             label={claim ? 'Update claim' : 'Track claim'}

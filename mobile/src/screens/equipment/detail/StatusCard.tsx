@@ -1,4 +1,3 @@
-import type { ReportFault } from '@coffee-cart/core/contracts/equipment';
 import { dateAt, formatDate } from '@coffee-cart/core/dates';
 import {
   describeDuration,
@@ -20,23 +19,25 @@ import { Divider } from '../../../components/Divider';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
+import { toast } from '../../../components/overlays/toast';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import type { QueueEntry } from '../../../offline/queue-entry';
 import { sizes } from '../../../theme';
 import type { MachineProps } from '../editing';
 import { line, STATUS_ICONS, STATUS_TONES } from '../looks';
+import { useStatusAfterQueue } from '../queued';
 import { FaultDetails } from './FaultDetails';
 
 interface Props extends MachineProps {
-  /** Reports that the machine's data does not show yet. */
-  reports: QueueEntry<ReportFault>[];
+  /** When the machine was read. */
+  dataUpdatedAt: number;
 }
 
 function NextSteps({ machine, edit }: MachineProps): ReactElement | null {
   const restore = useWrite(() => restoreEquipment(machine.id), {
     awaitRefresh: true,
+    onSuccess: () => toast(`${machine.name} is back`),
   });
   if (machine.status === 'retired') {
     return (
@@ -70,14 +71,16 @@ function NextSteps({ machine, edit }: MachineProps): ReactElement | null {
   );
 }
 
-export function StatusCard({ machine, reports, edit }: Props): ReactElement {
+export function StatusCard({
+  machine,
+  dataUpdatedAt,
+  edit,
+}: Props): ReactElement {
   const isOwner = useIsOwner();
   const { timeZone } = useBusiness();
-  const status =
-    reports.length > 0 && machine.status === 'active'
-      ? 'needs_repair'
-      : machine.status;
+  const { status, reports } = useStatusAfterQueue({ dataUpdatedAt }, machine);
   const [shownAt] = useState(Date.now);
+  const now = Math.max(shownAt, dataUpdatedAt);
   const [latest] = machine.statusChanges;
   const since =
     machine.downtime.since ??
@@ -99,7 +102,7 @@ export function StatusCard({ machine, reports, edit }: Props): ReactElement {
           {since && (
             <Text variant="small" tone="muted">
               {isDown(status)
-                ? `Down for ${describeDuration(shownAt - Date.parse(since))}`
+                ? `Down for ${describeDuration(now - Date.parse(since))}`
                 : `Since ${formatDate(dateAt(since, timeZone))}`}
             </Text>
           )}

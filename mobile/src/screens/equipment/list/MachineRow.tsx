@@ -23,7 +23,7 @@ import { useNav } from '../../../navigation/use-nav';
 import { Thumbnail } from '../../../photos';
 import { space } from '../../../theme';
 import { describeMachine, DUE_TONES, STATUS_TONES } from '../looks';
-import { useQueuedFaults } from '../queued';
+import { useStatusAfterQueue } from '../queued';
 
 interface Props {
   machine: Equipment;
@@ -39,9 +39,7 @@ export const MachineRow = memo(function MachineRow({
   const today = useToday();
   const { money } = useMoney();
   const { id, nextCare, warrantyState, endingCover, value } = machine;
-  const isReported = useQueuedFaults({ dataUpdatedAt }, id).length > 0;
-  const status =
-    isReported && machine.status === 'active' ? 'needs_repair' : machine.status;
+  const { status } = useStatusAfterQueue({ dataUpdatedAt }, machine);
   const care = nextCare && dueState(nextCare.nextDue, today);
   return (
     <Card

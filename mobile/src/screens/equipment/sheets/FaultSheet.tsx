@@ -41,7 +41,7 @@ export function FaultSheet({
         label="Day it happened"
         required
         max={today}
-        hint={`${describeCoverage(coverage)} on that day.`}
+        hint={`On that day: ${describeCoverage(coverage).toLowerCase()}.`}
       />
       <PhotoStrip owner={{ ownerType: 'fault', ownerId: fault.id }} />
     </FormSheet>

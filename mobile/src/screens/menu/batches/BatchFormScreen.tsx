@@ -1,105 +1,32 @@
-import type { Batch, CreateBatch } from '@coffee-cart/core/contracts/menu';
-import { methodSteps } from '@coffee-cart/core/costing';
-import type { Decimal } from '@coffee-cart/core/numbers';
-import { formatAmount } from '@coffee-cart/core/units';
+import type { Batch } from '@coffee-cart/core/contracts/menu';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { batchWrites } from '../../../api/menu';
 import { Columns } from '../../../components/Columns';
 import { Disclosure } from '../../../components/Disclosure';
 import { NumberField } from '../../../components/form/NumberField';
 import { TextField } from '../../../components/form/TextField';
-import type { RouteProps } from '../../../navigation/routes';
-import { useNav } from '../../../navigation/use-nav';
 import { DensityField } from '../../stock/fields/DensityField';
 import { UnitField } from '../../stock/fields/UnitField';
 import { UnitSizesField } from '../../stock/fields/UnitSizesField';
-import type { MeasureValues } from '../../stock/fields/values';
 import { LinesEditor } from '../editor/LinesEditor';
 import { useLiveCosts } from '../editor/LiveCosts';
 import { MethodField } from '../editor/MethodField';
+import { recipeScreen } from '../editor/recipe-screen';
 import { RecipeForm } from '../editor/RecipeForm';
-import { RecipeLoader, type Editing } from '../editor/RecipeLoader';
-import {
-  columnKey,
-  describeRows,
-  linesIn,
-  ONLY_COLUMN,
-  toRows,
-  type RowsValues,
-} from '../editor/rows';
-import { useRecipeForm, type RecipeKind } from '../editor/use-recipe-form';
+import { columnKey } from '../editor/rows';
+import type { Editor } from '../editor/use-recipe-form';
+import { batchKind, type BatchValues } from './batch-form';
 import { BatchFigures } from './BatchFigures';
 
-/** The yield's unit is `unit`, where the stock item's measure fields look for it. */
-interface BatchValues extends RowsValues, MeasureValues {
-  yieldQuantity: Decimal | null;
-  method: string;
-}
+export default recipeScreen(batchKind, BatchForm);
 
-const batchKind: RecipeKind<Batch, BatchValues, CreateBatch> = {
-  writes: batchWrites,
-  toValues: (batch) => ({
-    name: batch?.name ?? '',
-    yieldQuantity: batch?.yieldQuantity ?? null,
-    unit: batch?.yieldUnit ?? 'ml',
-    densityGPerMl: batch?.densityGPerMl ?? null,
-    unitSizes: batch?.unitSizes ?? [],
-    method: batch?.method ?? '',
-    rows: toRows(batch ? [batch] : []),
-  }),
-  toInput: ({ rows, unit, yieldQuantity, ...fields }) => ({
-    ...fields,
-    yieldQuantity: yieldQuantity ?? undefined,
-    yieldUnit: unit,
-    lines: linesIn(rows),
-  }),
-  describe: (batch) => [
-    batch.name,
-    `Makes ${formatAmount(batch.yieldQuantity ?? '0', batch.unit)}`,
-    ...describeRows(batch.rows),
-    ...batch.unitSizes.map(
-      ({ name, quantity, unit }) =>
-        `${formatAmount('1', name)} is ${formatAmount(quantity, unit)}`,
-    ),
-    ...(batch.densityGPerMl ? [`Density ${batch.densityGPerMl} g/ml`] : []),
-    ...methodSteps(batch.method),
-  ],
-};
-
-export default function BatchFormScreen({
-  route,
-}: RouteProps<'BatchForm'>): ReactElement {
-  return (
-    <RecipeLoader
-      noun="batch"
-      listOf={(book) => book.batches}
-      {...route.params}
-    >
-      {(editing) => <BatchForm {...editing} />}
-    </RecipeLoader>
-  );
-}
-
-function BatchForm({
-  book,
-  title,
-  record,
-  template,
-}: Editing<Batch>): ReactElement {
-  const { back, replace } = useNav();
-  const editor = useRecipeForm(batchKind, {
-    record,
-    template,
-    onSaved: ({ id }) => (record ? back() : replace('Batch', { id })),
-  });
+function BatchForm(editor: Editor<BatchValues, Batch>): ReactElement {
+  const { book, record } = editor;
   const { control } = editor.form;
   return (
     <RecipeForm
       {...editor}
-      title={title}
-      book={book}
-      columns={ONLY_COLUMN}
+
       figures={<LiveBatchFigures />}
     >
       <TextField
@@ -113,13 +40,13 @@ function BatchForm({
           control={control}
           name="yieldQuantity"
           label="Makes"
-          hint="Measured, once it is made."
+          hint="As measured."
           positive
           required="Enter the yield"
         />
         <UnitField control={control} name="unit" label="Unit" />
       </Columns>
-      <LinesEditor book={book} columns={ONLY_COLUMN} within={record?.id} />
+      <LinesEditor book={book} within={record?.id} />
       <MethodField />
       <Disclosure
         title="Pumps, shots and density"

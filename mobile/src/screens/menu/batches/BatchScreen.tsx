@@ -1,5 +1,5 @@
 import type { Batch } from '@coffee-cart/core/contracts/menu';
-import { measuresOf, scaleBatch } from '@coffee-cart/core/costing';
+import { measuresOf } from '@coffee-cart/core/costing';
 import { exact, toDecimal, type Decimal } from '@coffee-cart/core/numbers';
 import { formatAmount, unitLabel, unitsFor } from '@coffee-cart/core/units';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -23,10 +23,10 @@ import { Breakdown } from '../Breakdown';
 import { Problems } from '../Problems';
 import { RecipeActions } from '../RecipeActions';
 import { RecipeCard } from '../RecipeCard';
-import { useMenuPrinting } from '../use-menu-printing';
 import { useRecipeBook } from '../use-recipe-book';
 import { WhereUsed } from '../WhereUsed';
 import { BatchFigures } from './BatchFigures';
+import { scaledTo } from './scaled-to';
 
 const MULTIPLES = [
   ['Half', '0.5'],
@@ -49,25 +49,14 @@ export default function BatchScreen({
 function BatchCard({ batch }: { batch: Batch }): ReactElement {
   const { open } = useNav();
   const isOwner = useIsOwner();
-  const { printCards } = useMenuPrinting();
+
   const { id, yieldQuantity, yieldUnit } = batch;
   const [wanted, setWanted] = useState<{
     quantity: Decimal | null;
     unit: string;
   }>({ quantity: yieldQuantity, unit: yieldUnit });
-  const scaled =
-    wanted.quantity && exact(wanted.quantity).gt(0)
-      ? scaleBatch(batch, wanted.quantity, wanted.unit)
-      : null;
-  const card =
-    scaled && wanted.quantity
-      ? {
-          ...batch,
-          lines: scaled,
-          yieldQuantity: wanted.quantity,
-          yieldUnit: wanted.unit,
-        }
-      : batch;
+  const scaled = scaledTo(batch, wanted);
+  const card = scaled ?? batch;
 
   return (
     <Screen
@@ -78,7 +67,12 @@ function BatchCard({ batch }: { batch: Batch }): ReactElement {
         isOwner && {
           label: 'Print',
           icon: Printer,
-          onPress: () => printCards({ batches: [card] }),
+          onPress: () =>
+            open('BatchPdf', {
+              id,
+              quantity: card.yieldQuantity,
+              unit: card.yieldUnit,
+            }),
         },
         isOwner && {
           label: 'Edit',

@@ -1,6 +1,6 @@
 import type { MenuItem } from '@coffee-cart/core/contracts/menu';
 import { describeProblem, pricingFor } from '@coffee-cart/core/costing';
-import { formatPercent } from '@coffee-cart/core/numbers';
+import { formatPercent, formatQuantity } from '@coffee-cart/core/numbers';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { memo } from 'react';
 import { useMoney } from '../../../auth/account';
@@ -33,9 +33,14 @@ export const MarginRow = memo(function MarginRow({
       }
     >
       <Row>
-        <Text variant="section" style={layout.fill}>
-          {drink.name}
-        </Text>
+        <Stack grow gap="none">
+          <Text variant="section">{drink.name}</Text>
+          {drink.targetMarginPercent != null && (
+            <Text variant="caption" tone="muted">
+              Own target {formatQuantity(targetMarginPercent)}%
+            </Text>
+          )}
+        </Stack>
         {worst.standing && <StandingPill standing={worst.standing} />}
       </Row>
       {drink.sizes.map(

@@ -1,31 +1,30 @@
-import { describePricing, STANDING_LABELS } from '@coffee-cart/core/costing';
-import { createSearch } from '@coffee-cart/core/text';
+import { describePricing } from '@coffee-cart/core/costing';
 import Coffee from 'lucide-react-native/icons/coffee';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useDrinks } from '../../../api/menu';
 import { useIsOwner } from '../../../auth/account';
-import { Chip } from '../../../components/Chip';
-import { Chips } from '../../../components/Chips';
+import { Button } from '../../../components/Button';
 import { List } from '../../../components/List';
 import { Screen } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
 import type { RouteProps } from '../../../navigation/routes';
 import { useNav } from '../../../navigation/use-nav';
 import { usePricing } from '../use-recipe-book';
-import { categoriesOf, passes, ranked, type Filter } from './board';
+import { boardSearch, ranked, type BoardView } from './board';
+import { BoardFilters } from './BoardFilters';
 import { MarginRow, PriceRow } from './DrinkRow';
 import { MenuTools } from './MenuTools';
 import { PrintSheet } from './PrintSheet';
-
-const FILTERS: [Filter, string][] = [
-  ['below_target', STANDING_LABELS.below_target],
-  ['incomplete', STANDING_LABELS.incomplete],
-  ['archived', 'Archived'],
-];
 
 export default function MenuScreen({
   route,
@@ -34,35 +33,19 @@ export default function MenuScreen({
   const isOwner = useIsOwner();
   const pricing = usePricing();
   const query = useDrinks();
-  const [typed, setTyped] = useState('');
-  const [category, setCategory] = useState('');
-  const [filter, setFilter] = useState<Filter | undefined>(route.params?.show);
+  const [view, setView] = useState<BoardView>({ show: route.params?.show });
   const [isPrinting, setPrinting] = useState(false);
+  const change = useCallback(
+    (part: BoardView) => setView((before) => ({ ...before, ...part })),
+    [],
+  );
 
   const drinks = useMemo(() => ranked(query.data ?? []), [query.data]);
-  const search = useMemo(
-    () => createSearch(drinks, (drink) => [drink.name, drink.category]),
-    [drinks],
-  );
-  const shown = search(typed).filter(
-    (drink) =>
-      passes(drink, filter) && (!category || drink.category === category),
-  );
+  const find = useMemo(() => boardSearch(drinks), [drinks]);
+  const settled = useDeferredValue(view);
+  const shown = useMemo(() => find(settled), [find, settled]);
+  const hasAny = drinks.some(({ archived }) => isOwner || !archived);
 
-  const filterChips = FILTERS.map(([value, label]) => {
-    const { length } = drinks.filter((drink) => passes(drink, value));
-    const selected = filter === value;
-    return (
-      (length > 0 || selected) && (
-        <Chip
-          key={value}
-          label={`${label} (${length})`}
-          selected={selected}
-          onPress={() => setFilter(selected ? undefined : value)}
-        />
-      )
-    );
-  });
   const add = {
     label: 'Add',
     icon: Plus,
@@ -103,39 +86,34 @@ export default function MenuScreen({
         header={
           <>
             {isOwner && <MenuTools />}
-            {drinks.length > 0 && (
+            {hasAny && (
               <>
                 <SearchBox
                   label="Search the menu"
-                  value={typed}
-                  onChange={setTyped}
+                  value={view.search ?? ''}
+                  onChange={(search) => change({ search })}
                 />
-                <Chips
-                  scroll
-                  label="Category"
-                  leading={isOwner && filterChips}
-                  options={[
-                    { value: '', label: 'All' },
-                    ...categoriesOf(
-                      drinks.filter(
-                        (drink) => drink.archived === (filter === 'archived'),
-                      ),
-                    ),
-                  ]}
-                  value={category}
-                  onChange={setCategory}
+                <BoardFilters
+                  drinks={drinks}
+                  category={view.category}
+                  show={view.show}
+                  onChange={change}
                 />
               </>
             )}
           </>
         }
         empty={
-          drinks.length > 0
+          hasAny
             ? {
                 icon: SearchX,
                 tone: 'muted',
                 title: 'No drink matches',
-                message: 'Try another word or filter.',
+                action: {
+                  label: 'Show all',
+                  variant: 'tinted',
+                  onPress: () => setView({}),
+                },
               }
             : {
                 icon: Coffee,
@@ -145,11 +123,23 @@ export default function MenuScreen({
                   ? 'Add a drink to see what it costs and what it earns.'
                   : 'Recipes appear here once an owner adds them.',
                 action: isOwner ? { ...add, label: 'Add a drink' } : undefined,
+                children: isOwner && (
+                  <Button
+                    label="Import a spreadsheet"
+                    variant="text"
+                    needsConnection
+                    onPress={() => open('Import', { kind: 'menu' })}
+                  />
+                ),
               }
         }
       />
       {isPrinting && (
-        <PrintSheet drinks={shown} onClose={() => setPrinting(false)} />
+        <PrintSheet
+          view={view}
+          count={shown.length}
+          onClose={() => setPrinting(false)}
+        />
       )}
     </Screen>
   );

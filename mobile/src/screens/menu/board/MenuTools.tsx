@@ -2,7 +2,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Replace from 'lucide-react-native/icons/replace';
 import Target from 'lucide-react-native/icons/target';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
@@ -18,7 +18,7 @@ const TOOLS = [
   { label: 'Pricing', icon: Target, tone: 'orange', route: 'MenuPricing' },
 ] as const;
 
-export function MenuTools(): ReactElement {
+export const MenuTools = memo(function MenuTools() {
   const { open } = useNav();
   return (
     <Row>
@@ -30,7 +30,7 @@ export function MenuTools(): ReactElement {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tool: {

@@ -4,6 +4,7 @@ import type {
   Standing,
 } from '@coffee-cart/core/contracts/menu';
 import { worstFirst } from '@coffee-cart/core/costing';
+import { createSearch } from '@coffee-cart/core/text';
 import type { Option } from '../../../components/option';
 
 export function categoriesOf(drinks: readonly MenuItem[]): Option[] {
@@ -41,4 +42,23 @@ export function passes(
   return (
     !archived && (!filter || sizes.some(({ standing }) => standing === filter))
   );
+}
+
+/** What the board is narrowed to. */
+export interface BoardView {
+  search?: string;
+  category?: string;
+  show?: Filter;
+}
+
+/** Indexes the drinks once, and gives those in a view in their own order. */
+export function boardSearch(
+  drinks: readonly MenuItem[],
+): (view: BoardView) => MenuItem[] {
+  const find = createSearch(drinks, ({ name, category }) => [name, category]);
+  return ({ search = '', category, show }) =>
+    find(search).filter(
+      (drink) =>
+        passes(drink, show) && (!category || drink.category === category),
+    );
 }

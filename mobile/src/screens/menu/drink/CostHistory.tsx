@@ -1,7 +1,7 @@
 import { formatDate } from '@coffee-cart/core/dates';
 import type { ReactElement } from 'react';
 import { useCostHistory } from '../../../api/menu';
-import { useMoney, useToday } from '../../../auth/account';
+import { useMoney } from '../../../auth/account';
 import { Card } from '../../../components/Card';
 import { LineChart } from '../../../components/charts/LineChart';
 import { Text } from '../../../components/Text';
@@ -15,7 +15,7 @@ export function CostHistory({
   sizeIndex: number;
 }): ReactElement | null {
   const { money } = useMoney();
-  const today = useToday();
+
   const { data: history = [] } = useCostHistory(id);
   const known = history.flatMap(({ date, costs, estimated }) => {
     const cost = costs[sizeIndex];
@@ -24,18 +24,14 @@ export function CostHistory({
   const last = known.at(-1);
   if (!last || known.length < 2) return null;
 
-  const points =
-    last.date < today ? [...known, { ...last, date: today }] : known;
   const firstSure = known.find(({ estimated }) => !estimated) ?? last;
   return (
     <Card title="Cost over time">
       <LineChart
         label="Cost over time"
-        stepped
-        points={points.map(({ date, cost }) => ({
-          x: Date.parse(date),
+        points={known.map(({ date, cost }) => ({
+          date,
           value: Number(cost),
-          label: formatDate(date),
           text: money(cost),
         }))}
       />

@@ -1,45 +1,25 @@
-import { MENU_LIMITS, type MenuItem } from '@coffee-cart/core/contracts/menu';
+import { MENU_LIMITS } from '@coffee-cart/core/contracts/menu';
 import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Disclosure } from '../../../components/Disclosure';
 import { NumberField } from '../../../components/form/NumberField';
 import { PickerField } from '../../../components/form/PickerField';
 import { TextField } from '../../../components/form/TextField';
-import type { RouteProps } from '../../../navigation/routes';
-import { useNav } from '../../../navigation/use-nav';
 import { categoriesOf } from '../board/board';
 import { LinesEditor } from '../editor/LinesEditor';
 import { MethodField } from '../editor/MethodField';
+import { recipeScreen } from '../editor/recipe-screen';
 import { RecipeForm } from '../editor/RecipeForm';
-import { RecipeLoader, type Editing } from '../editor/RecipeLoader';
-import { useRecipeForm } from '../editor/use-recipe-form';
-import { drinkKind } from './drink-form';
+import type { Editor } from '../editor/use-recipe-form';
+import { drinkKind, type DrinkValues } from './drink-form';
 import { LiveFigures } from './LiveFigures';
 import { OptionChoices } from './OptionChoices';
 import { SizeFields } from './SizeFields';
 
-export default function DrinkFormScreen({
-  route,
-}: RouteProps<'DrinkForm'>): ReactElement {
-  return (
-    <RecipeLoader noun="drink" listOf={(book) => book.drinks} {...route.params}>
-      {(editing) => <DrinkForm {...editing} />}
-    </RecipeLoader>
-  );
-}
+export default recipeScreen(drinkKind, DrinkForm);
 
-function DrinkForm({
-  book,
-  title,
-  record,
-  template,
-}: Editing<MenuItem>): ReactElement {
-  const { back, replace } = useNav();
-  const editor = useRecipeForm(drinkKind, {
-    record,
-    template,
-    onSaved: ({ id }) => (record ? back() : replace('Drink', { id })),
-  });
+function DrinkForm(editor: Editor<DrinkValues>): ReactElement {
+  const { book } = editor;
   const { control } = editor.form;
   const columns = useWatch({
     control,
@@ -55,8 +35,6 @@ function DrinkForm({
   return (
     <RecipeForm
       {...editor}
-      title={title}
-      book={book}
       columns={columns}
       figures={<LiveFigures columns={columns} />}
     >
@@ -85,7 +63,7 @@ function DrinkForm({
           label="Target margin"
           suffix="%"
           placeholder={book.pricing.targetMarginPercent}
-          hint="Leave it empty to follow the business's target."
+          hint="Leave it empty to follow the business’s target."
           max={MENU_LIMITS.targetPercent}
         />
       </Disclosure>

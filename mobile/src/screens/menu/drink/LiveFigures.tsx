@@ -1,7 +1,7 @@
 import { costPercent, servingName } from '@coffee-cart/core/costing';
 import { formatPercent } from '@coffee-cart/core/numbers';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMoney } from '../../../auth/account';
 import { layout } from '../../../components/layout';
 import { Text } from '../../../components/Text';
@@ -23,24 +23,26 @@ export function LiveFigures({
   return (
     <View>
       <Headings hasSizes={columns.length > 1} />
-      {columns.map(({ key, name }) => {
-        const figures = figuresFor(key);
-        return (
-          <SizeRow
-            key={key}
-            name={name}
-            cost={money(figures.cost)}
-            profit={money(figures.profit)}
-            margin={formatPercent(figures.marginPercent)}
-            share={formatPercent(costPercent(figures))}
-            tone={
-              figures.marginPercent
-                ? STANDING_TONES[figures.standing]
-                : undefined
-            }
-          />
-        );
-      })}
+      <ScrollView tabIndex={columns.length > 4 ? 0 : -1} style={styles.sizes}>
+        {columns.map(({ key, name }) => {
+          const figures = figuresFor(key);
+          return (
+            <SizeRow
+              key={key}
+              name={name}
+              cost={money(figures.cost)}
+              profit={money(figures.profit)}
+              margin={formatPercent(figures.marginPercent)}
+              share={formatPercent(costPercent(figures))}
+              tone={
+                figures.marginPercent
+                  ? STANDING_TONES[figures.standing]
+                  : undefined
+              }
+            />
+          );
+        })}
+      </ScrollView>
     </View>
   );
 }
@@ -108,5 +110,7 @@ const SizeRow = memo(function SizeRow({
 });
 
 const styles = StyleSheet.create({
+  // Four sizes and a glimpse of the next, so that the keyboard leaves room for the form.
+  sizes: { maxHeight: 94 },
   row: { flexDirection: 'row', alignItems: 'center' },
 });

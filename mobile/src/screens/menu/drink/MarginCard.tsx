@@ -4,6 +4,7 @@ import {
   costPercent,
   describePricing,
   figuresOf,
+  netPrice,
   servingName,
   suggestedPrice,
 } from '@coffee-cart/core/costing';
@@ -113,7 +114,12 @@ export function MarginCard({
       </Stack>
       <Figures
         figures={[
-          { label: 'Price', value: money(size.price) },
+          pricing.pricesIncludeTax
+            ? {
+                label: `${money(size.price)} less tax`,
+                value: money(netPrice(size.price, pricing)),
+              }
+            : { label: 'Price', value: money(size.price) },
           { label: 'Cost', value: money(cost) },
           { label: 'Profit', value: money(figures.profit) },
         ]}

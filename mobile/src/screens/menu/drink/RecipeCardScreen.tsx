@@ -12,8 +12,8 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import type { RouteProps } from '../../../navigation/routes';
+import { useNav } from '../../../navigation/use-nav';
 import { RecipeCard } from '../RecipeCard';
-import { useMenuPrinting } from '../use-menu-printing';
 import { SizeChooser, sizeNamed } from './SizeChooser';
 
 export default function RecipeCardScreen({
@@ -29,7 +29,7 @@ export default function RecipeCardScreen({
 
 function DrinkCard({ drink }: { drink: MenuItem }): ReactElement {
   const { money } = useMoney();
-  const { printCards } = useMenuPrinting();
+  const { open } = useNav();
   const { data: options = [] } = useOptions();
   const [sizeName, setSizeName] = useState<string>();
   const size = sizeNamed(drink, sizeName);
@@ -39,7 +39,7 @@ function DrinkCard({ drink }: { drink: MenuItem }): ReactElement {
   const print = {
     label: 'Print',
     icon: Printer,
-    onPress: () => printCards({ drinks: [drink], options }),
+    onPress: () => open('MenuPdf', { sheet: 'cards', drinkId: drink.id }),
   };
 
   return (

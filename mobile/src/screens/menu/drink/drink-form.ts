@@ -29,6 +29,9 @@ export interface DrinkValues extends RowsValues {
 }
 
 export const drinkKind: RecipeKind<MenuItem, DrinkValues, CreateMenuItem> = {
+  noun: 'drink',
+  listOf: (book) => book.drinks,
+  page: 'Drink',
   writes: drinkWrites,
 
   toValues: (drink) => ({

@@ -14,18 +14,22 @@ import { Problems } from '../Problems';
 import type { Book } from '../use-recipe-book';
 import { LineRow } from './LineRow';
 import { useLiveCosts } from './LiveCosts';
-import { columnKey, type Column, type RowsValues } from './rows';
+import { columnKey, ONLY_COLUMN, type Column, type RowsValues } from './rows';
 import { SourcePicker, type PickedSource } from './SourcePicker';
 
 interface Props {
   book: Book;
-  columns: readonly Column[];
+  columns?: readonly Column[];
   /** The batch being edited, if it is one. */
   within?: string;
 }
 
 /** The ingredients of a drink, batch or add-on. It goes inside a `RecipeForm`. */
-export function LinesEditor({ book, columns, within }: Props): ReactElement {
+export function LinesEditor({
+  book,
+  columns = ONLY_COLUMN,
+  within,
+}: Props): ReactElement {
   const { fields, append, remove } = useFieldArray<RowsValues>({
     name: 'rows',
   });
@@ -75,7 +79,11 @@ export function LinesEditor({ book, columns, within }: Props): ReactElement {
   );
 }
 
-function Subtotals({ columns }: Pick<Props, 'columns'>): ReactElement | null {
+function Subtotals({
+  columns,
+}: {
+  columns: readonly Column[];
+}): ReactElement | null {
   const { money } = useMoney();
   const costsOf = useLiveCosts();
   const subtotals = columns.flatMap(({ key, name }) => {
@@ -90,7 +98,11 @@ function Subtotals({ columns }: Pick<Props, 'columns'>): ReactElement | null {
   ) : null;
 }
 
-function LiveProblems({ columns }: Pick<Props, 'columns'>): ReactElement {
+function LiveProblems({
+  columns,
+}: {
+  columns: readonly Column[];
+}): ReactElement {
   const costsOf = useLiveCosts();
   return (
     <Problems

@@ -1,18 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '../../../components/form/FormScreen';
-import type { Book } from '../use-recipe-book';
 import { ConflictSheet } from './ConflictSheet';
 import { LiveCosts } from './LiveCosts';
-import type { Column, RowsValues } from './rows';
-import type { RecipeFormState } from './use-recipe-form';
+import { ONLY_COLUMN, type Column, type RowsValues } from './rows';
+import type { Editor } from './use-recipe-form';
 
-interface Props<Values extends RowsValues> extends RecipeFormState<Values> {
-  title: string;
-  book: Book;
-  columns: readonly Column[];
+interface Props<Values extends RowsValues> extends Editor<Values> {
+  columns?: readonly Column[];
   /** Stays in view above the save button. */
-  figures: ReactNode;
+  figures?: ReactNode;
   children: ReactNode;
 }
 
@@ -22,7 +19,7 @@ export function RecipeForm<Values extends RowsValues>({
   conflict,
   title,
   book,
-  columns,
+  columns = ONLY_COLUMN,
   figures,
   children,
 }: Props<Values>): ReactElement {

@@ -8,14 +8,21 @@ import {
   useSaveForm,
   type SaveForm,
 } from '../../../components/form/use-save-form';
+import { useNav } from '../../../navigation/use-nav';
+import type { Book } from '../use-recipe-book';
 
-interface Saved {
+export interface Saved {
+  name: string;
   id: string;
   version: number;
 }
 
 /** How one kind of recipe goes into a form, and out of it. */
 export interface RecipeKind<Record, Values, Input> {
+  noun: string;
+  listOf: (book: Book) => readonly Record[];
+  /** The screen that shows a new one; without it, saving goes back. */
+  page?: 'Drink' | 'Batch';
   writes: RecipeWrites<Record, Input, Partial<Input> & Versioned>;
   toValues: (record?: Record) => Values;
   toInput: (values: Values) => Input;
@@ -36,17 +43,21 @@ export interface Conflict {
   dismiss: () => void;
 }
 
-export interface RecipeFormState<Values extends FieldValues> {
-  form: SaveForm<Values>;
-  conflict: Conflict | null;
-}
-
-interface Options<Record> {
+export interface Editing<Record> {
+  book: Book;
+  title: string;
   /** The recipe to change; without it, saving creates one. */
   record?: Record;
   /** What a new recipe starts as. */
   template?: Record;
-  onSaved: (saved: Record) => void;
+}
+
+export interface Editor<
+  Values extends FieldValues,
+  Record = unknown,
+> extends Editing<Record> {
+  form: SaveForm<Values>;
+  conflict: Conflict | null;
 }
 
 /** A form that saves against the version that it opened, and reports a clash. */
@@ -55,9 +66,17 @@ export function useRecipeForm<
   Values extends FieldValues,
   Input extends FieldValues,
 >(
-  { writes, toValues, toInput, describe }: RecipeKind<Record, Values, Input>,
-  { record, template, onSaved }: Options<Record>,
-): RecipeFormState<Values> {
+  {
+    page,
+    writes,
+    toValues,
+    toInput,
+    describe,
+  }: RecipeKind<Record, Values, Input>,
+  editing: Editing<Record>,
+): Editor<Values, Record> {
+  const { record, template } = editing;
+  const { back, replace } = useNav();
   const base = useRef(record);
   const [theirs, setTheirs] = useState<Record | null>(null);
   const [defaultValues] = useState(() => toValues(record ?? template));
@@ -71,7 +90,8 @@ export function useRecipeForm<
     },
     onSaved: (saved) => {
       base.current = saved;
-      onSaved(saved);
+      if (page && !record) replace(page, { id: saved.id });
+      else back();
     },
     onError: (error) => {
       if (hasCode(error, 'stale')) setTheirs(error.current as Record);
@@ -94,6 +114,7 @@ export function useRecipeForm<
     then();
   }
   return {
+    ...editing,
     form,
     conflict: theirs && {
       theirs: (words) => describe(toValues(theirs), words),

@@ -1,8 +1,13 @@
 import type { PhotoSize } from '@coffee-cart/core/contracts/photos';
 import type { InlinePhotos } from '@coffee-cart/core/reports';
-import { ApiError } from '../api/errors';
-import { fetchInlinePhoto } from '../api/photos';
-import type { Building } from './print-job';
+import { ApiError } from '../../api/errors';
+import { fetchInlinePhoto } from '../../api/photos';
+
+export interface Building {
+  /** Aborts when the preview is left. */
+  signal: AbortSignal;
+  onPhoto: (done: number, total: number) => void;
+}
 
 const DOWNLOADS_AT_ONCE = 4;
 const PROGRESS_STEPS = 25;

@@ -1,2 +1,0 @@
-export { inlinePhotos } from './inline-photos';
-export { usePrintPreview, type PrintJob } from './print-job';
