@@ -7,6 +7,8 @@ import { ReceiptReader, type ReadRequest } from '../receipt-reader';
 
 /** Long enough for the next receipt of a pile; then its memory goes back. */
 const IDLE_MS = 120_000;
+/** Otherwise glibc keeps the 150 MB that compiling the runtime takes. */
+const RETURN_FREED_MEMORY = { MALLOC_TRIM_THRESHOLD_: '131072' };
 
 /**
  * Reads one photo at a time in a child process, because the networks would
@@ -55,7 +57,11 @@ export class OcrProcess extends ReceiptReader implements OnModuleDestroy {
 
   private start(): ChildProcess {
     const { file, execArgv } = workerEntry('receipts/ocr/ocr.worker');
-    this.child = fork(file, { execArgv, serialization: 'advanced' });
+    this.child = fork(file, {
+      execArgv,
+      env: { ...process.env, ...RETURN_FREED_MEMORY },
+      serialization: 'advanced',
+    });
     // Between readings nobody else listens, and an unheard error would end the server.
     return this.child.on('error', () => undefined);
   }

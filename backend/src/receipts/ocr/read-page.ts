@@ -13,6 +13,8 @@ const CLEAR_LEAD = 16;
 /** Characters to a line height, past which doubled digits get lost. */
 const CROWDED = 3;
 const SURE = 0.93;
+/** No line reads this well upside down. */
+const CERTAIN = 0.97;
 const STRETCH = 1.4;
 /** Text that covers less of the photo than this is worth a closer look. */
 const SMALL_SHARE = 0.4;
@@ -99,11 +101,10 @@ async function isUpsideDown(
     .map((corners) => page.cropRotated(corners));
   let lead = 0;
   for (const [index, sample] of samples.entries()) {
-    const [upright, turned] = [
-      await models.recognise(sample),
-      await models.recognise(sample.rotate180()),
-    ];
-    lead += legibility(turned) - legibility(upright);
+    const upright = await models.recognise(sample);
+    lead -= legibility(upright);
+    if (upright.confidence < CERTAIN)
+      lead += legibility(await models.recognise(sample.rotate180()));
     if (Math.abs(lead) > CLEAR_LEAD && index > 0) break;
   }
   return lead > 0;
