@@ -193,6 +193,49 @@ describe('the menu', () => {
     });
   });
 
+  test('swaps and add-ons are changed, offered and checked like recipes', async () => {
+    const owner = await ownerWithTemplates('inventory', 'menu');
+    const file = (...rows: string[]) =>
+      [
+        'Menu item,Size,Ingredient,Quantity,Upcharge,Replaces,Swaps and add-ons',
+        ...rows,
+      ].join('\n');
+    await apply(
+      owner,
+      'menu',
+      file(
+        'Latte,Small,,,,,Oat; Shot',
+        'Oat,,Oat milk,,0.70,Whole milk,',
+        'Shot,,Espresso beans,18,1,,',
+      ),
+    );
+    expect((await byName(owner, '/menu-items')).Latte.optionIds).toHaveLength(
+      2,
+    );
+    expect(await apply(owner, 'menu', file('Oat,,Oat milk,2,,,'))).toEqual(
+      counts({ update: 1 }),
+    );
+    expect((await byName(owner, '/menu-options')).Oat).toMatchObject({
+      upcharge: '0.7',
+      swap: null,
+      lines: [{ quantity: '2' }],
+    });
+    expect(
+      errorsOf(
+        await preview(
+          owner,
+          'menu',
+          file('Espresso,,,,,,Soy', 'Soy,,Oat milk,,0.5,Oat milk,'),
+        ),
+      ),
+    ).toEqual([
+      expect.stringContaining(
+        '2 Swaps and add-ons: No swap or add-on is called “Soy”',
+      ),
+      '3 Replaces: A swap needs two different ingredients.',
+    ]);
+  });
+
   test('one bad row holds back its whole recipe, and whatever needs that recipe', async () => {
     const owner = await ownerWithTemplates('inventory');
     const file =
@@ -363,7 +406,24 @@ describe('exports', () => {
       targetMarginPercent: '80',
       lines: [{ batchId: brew.id, quantity: '40' }],
     });
+    const swap = await owner.post('/menu-options', {
+      name: 'Cold brew',
+      upcharge: '0.7',
+      swap: { from: { inventoryItemId: syrup.id }, to: { batchId: brew.id } },
+    });
+    const addOn = await owner.post('/menu-options', {
+      name: 'Sweet; strong',
+      lines: [
+        { inventoryItemId: syrup.id, quantity: '2', unit: 'pump' },
+        { batchId: brew.id, quantity: '1' },
+      ],
+    });
     await owner.post('/menu-items', { name: 'Water' });
+    await owner.post('/menu-items', { name: 'Tonic', optionIds: [addOn.id] });
+    await owner.post('/menu-items', {
+      name: 'Soda',
+      optionIds: [swap.id, addOn.id],
+    });
     await owner.post('/equipment', {
       name: 'Grinder',
       warrantyLifetime: true,
@@ -411,6 +471,11 @@ describe('exports', () => {
         await withoutIds(owner, exported),
       );
     }
+    expect(await other.list('/menu-options')).toMatchObject([
+      { upcharge: '0.7', swap: { from: { name: '=1+1' } }, lines: [] },
+      { swap: null, lines: [{ unit: 'pump' }, { name: 'Cold brew' }] },
+    ]);
+    expect((await byName(other, '/menu-items')).Soda.optionIds).toHaveLength(2);
   });
 
   test("hold the app's own figures, and no formula", async () => {

@@ -52,7 +52,10 @@ export class MenuOptionsService {
     return one(found, 'option');
   }
 
-  async create(scope: Scope, input: CreateMenuOption): Promise<MenuOption> {
+  async create(
+    scope: Scope,
+    input: CreateMenuOption & { id?: string },
+  ): Promise<MenuOption> {
     await this.book.takeTurn(scope);
     const blank = {
       id: randomUUID(),

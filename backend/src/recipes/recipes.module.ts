@@ -22,6 +22,7 @@ import { RecipeUsesService } from './recipe-uses.service';
     RecipeUsesService,
   ],
   exports: [
+    MenuOptionsService,
     BatchesService,
     MenuCostsService,
     MenuItemsService,

@@ -1,3 +1,4 @@
+import { MENU_LIMITS } from '@coffee-cart/core/contracts/menu';
 import { amounts, units } from '../reading/amounts';
 import type { Columns, FieldsOf, Layout } from '../reading/column';
 import { percentages } from '../reading/numbers';
@@ -65,12 +66,20 @@ const columns = {
   targetMarginPercent: {
     label: 'Target margin %',
     alsoCalled: 'target margin percent',
-    read: percentages({ most: '99' }),
+    read: percentages({ most: MENU_LIMITS.targetPercent }),
   },
   densityGPerMl: { label: 'Batch density (g/ml)', read: densities },
   unitSizes: { ...sizes, label: 'Batch unit sizes' },
+  upcharge: {
+    label: 'Upcharge',
+    alsoCalled: 'extra charge, surcharge',
+    read: money,
+  },
+  replaces: { label: 'Replaces', alsoCalled: 'instead of', read: words },
+  options: { label: 'Swaps and add-ons', read: paragraphs },
   id,
   ingredientId: { ...id, label: 'Ingredient app ID' },
+  replacesId: { ...id, label: 'Replaced app ID' },
 } satisfies Columns;
 
 export type MenuFields = FieldsOf<typeof columns>;

@@ -81,8 +81,9 @@ export function refuseUseOfFailed(
   reader: LineReader,
 ): void {
   for (const row of rows) {
-    const used = drafts.get(reader.lineOf(row)?.batchId ?? '');
-    if (used && !used.stored && used.recipe.rows[0].shown.action === 'error') {
+    for (const used of reader.usedBy(row).map((id) => drafts.get(id))) {
+      if (!used || used.stored || used.recipe.rows[0].shown.action !== 'error')
+        continue;
       row.fail(
         'ingredient',
         `The batch ${used.name} has an error in its own rows.`,

@@ -19,11 +19,19 @@ import {
   nameKey,
 } from './compare';
 import { groupBy } from './match';
+import type { OptionBook } from './options';
 import type { LineReader } from './recipe-lines';
 import { agreedValue, type MenuRow, type RecipeRows } from './recipe-rows';
 import { stated, type Difference } from './report';
 
 export type StoredDrink = DrinkRecipe & { category: string; method: string };
+
+/** What a drink's rows are read against. */
+export interface MenuContext {
+  reader: LineReader;
+  options: OptionBook;
+  currency: string;
+}
 
 interface Size {
   name: string;
@@ -95,8 +103,7 @@ function mergeSizes(
 export function compareDrink(
   values: DrinkValues,
   drink: StoredDrink,
-  reader: LineReader,
-  currency: string,
+  { reader, options, currency }: MenuContext,
 ): Difference<DrinkValues> {
   const { sizes: wanted, ...details } = values;
   const { update, changes } = difference(details, drink, {
@@ -104,6 +111,11 @@ export function compareDrink(
     category: asText('Category'),
     method: asText('Method'),
     targetMarginPercent: asPercent('Target margin'),
+    optionIds: {
+      label: 'Swaps and add-ons',
+      same: (a, b) => a.length === b.length && a.every((id) => b.includes(id)),
+      show: (ids) => options.show(ids),
+    },
   });
   const merged = mergeSizes(wanted, drink, reader, currency);
   return {
@@ -114,7 +126,14 @@ export function compareDrink(
 }
 
 /** `sizeCount` is how many sizes the drink would have. */
-export function checkSizes(rows: readonly MenuRow[], sizeCount: number): void {
+export function checkLimits(
+  rows: readonly MenuRow[],
+  { optionIds = [] }: DrinkValues,
+  sizeCount: number,
+): void {
+  if (optionIds.length > MENU_LIMITS.options) {
+    rows[0]?.fail('options', `A drink offers at most ${MENU_LIMITS.options}.`);
+  }
   if (sizeCount > MENU_LIMITS.sizes) {
     rows[0]?.fail('size', `A drink has at most ${MENU_LIMITS.sizes} sizes.`);
   }

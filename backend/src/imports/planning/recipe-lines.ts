@@ -31,6 +31,7 @@ export class LineReader {
   private readonly byName: Map<string, Usable[]>;
   private readonly byId: Map<string, Usable>;
   private readonly lines = new Map<MenuRow, Line>();
+  private readonly used = new Map<MenuRow, string[]>();
 
   readonly comparison: Comparison<readonly Line[]> = {
     label: 'Recipe',
@@ -57,7 +58,16 @@ export class LineReader {
   }
 
   describe(line: Line): string {
-    return `${this.byId.get(sourceId(line))?.name} ${formatAmount(line.quantity, line.unit)}`;
+    return `${this.nameOf(line)} ${formatAmount(line.quantity, line.unit)}`;
+  }
+
+  nameOf(source: Source): string | undefined {
+    return this.byId.get(sourceId(source))?.name;
+  }
+
+  /** The ids of the items and batches that a row was found to name. */
+  usedBy(row: MenuRow): string[] {
+    return this.used.get(row) ?? [];
   }
 
   /** The line that `read` made of a row. */
@@ -87,13 +97,20 @@ export class LineReader {
     return lines.length > 0 ? lines : undefined;
   }
 
-  private find(row: MenuRow, name: string): Usable | undefined {
-    const meant = this.byId.get(row.fields.ingredientId ?? '');
-    if (meant && nameKey(meant.name) === nameKey(name)) return meant;
-    const [only, another] = this.byName.get(nameKey(name)) ?? [];
-    if (only && !another) return only;
+  find(
+    row: MenuRow,
+    field: 'ingredient' | 'replaces',
+    name: string,
+  ): Usable | undefined {
+    const namesakes = this.byName.get(nameKey(name)) ?? [];
+    const meant = namesakes.find(({ id }) => id === row.fields[`${field}Id`]);
+    const [only, another] = meant ? [meant] : namesakes;
+    if (only && !another) {
+      this.used.set(row, [...this.usedBy(row), only.id]);
+      return only;
+    }
     row.fail(
-      'ingredient',
+      field,
       only
         ? `More than one stock item or batch is called ${quote(name)}. Rename one.`
         : `No stock item or batch is called ${quote(name)}. Check the spelling, or import your stock first.`,
@@ -107,7 +124,7 @@ export class LineReader {
       if (amount) row.lacks('ingredient', 'what the quantity is of');
       return undefined;
     }
-    const usable = this.find(row, ingredient);
+    const usable = this.find(row, 'ingredient', ingredient);
     if (!amount) row.lacks('quantity', 'how much goes in');
     if (!usable || !amount) return undefined;
 

@@ -4,11 +4,13 @@ import type { RowReport } from './report';
 
 export type MenuRow = RowReport<MenuFields>;
 
-/** The rows of one drink or batch. */
+export type RecipeKind = 'drink' | 'batch' | 'option';
+
+/** The rows of one drink, batch, swap or add-on. */
 export interface RecipeRows {
   name: string;
   id?: string;
-  isBatch: boolean;
+  kind: RecipeKind;
   rows: [MenuRow, ...MenuRow[]];
 }
 
@@ -18,18 +20,32 @@ function fillDown(row: MenuRow, above: MenuRow | undefined): void {
   const continues = fields.ingredient ?? fields.size;
   if (fields.name || !continues || row.hasErrorIn('name')) return;
   // A new price or yield with no size is a new recipe whose name is missing.
-  if (!fields.size && (fields.price ?? fields.batchYield)) return;
+  if (!fields.size && (fields.price ?? fields.batchYield ?? fields.upcharge))
+    return;
   fields.name = above?.fields.name;
   fields.size ??= above?.fields.size;
 }
 
-/**
- * Gathers each recipe's rows, wherever they are in the file. A drink and a
- * batch may share a name: a yield marks the batch, a price or size the drink.
- */
+/** Recipes of different kinds may share a name, so a row's columns decide. */
+function kindMarkedIn(row: MenuRow): RecipeKind | undefined {
+  const has = (field: keyof MenuFields): boolean =>
+    row.fields[field] !== undefined || row.hasErrorIn(field);
+  if (has('batchYield')) return 'batch';
+  const isDrink = has('price') || has('size');
+  if (has('upcharge') || has('replaces')) {
+    if (!isDrink) return 'option';
+    row.fail(
+      has('upcharge') ? 'upcharge' : 'replaces',
+      'This is for a swap or add-on, which has no price or size. Give it a row of its own.',
+    );
+  }
+  return isDrink ? 'drink' : undefined;
+}
+
+/** Gathers each recipe's rows, wherever they are in the file. */
 export function gatherRecipes(
   rows: readonly MenuRow[],
-  isStoredBatch: (name: string) => boolean,
+  storedKinds: ReadonlyMap<string, RecipeKind>,
 ): RecipeRows[] {
   const recipes: RecipeRows[] = [];
   const byKey = new Map<string, RecipeRows>();
@@ -37,26 +53,25 @@ export function gatherRecipes(
 
   for (const [position, row] of rows.entries()) {
     fillDown(row, rows[position - 1]);
-    const { name, id, batchYield, price, size } = row.fields;
+    const { name, id } = row.fields;
     if (!name) {
       row.lacks('name', "the drink's name");
-      recipes.push({ name: '', isBatch: false, rows: [row] });
+      recipes.push({ name: '', kind: 'drink', rows: [row] });
       continue;
     }
     const folded = nameKey(name);
-    const isBatch =
-      batchYield !== undefined ||
-      row.hasErrorIn('batchYield') ||
-      (!price &&
-        !size &&
-        (latestByName.get(folded)?.isBatch ?? isStoredBatch(folded)));
-    const key = `${isBatch} ${folded}`;
+    const kind =
+      kindMarkedIn(row) ??
+      latestByName.get(folded)?.kind ??
+      storedKinds.get(folded) ??
+      'drink';
+    const key = `${kind} ${folded}`;
     const namesake = byKey.get(key);
     let recipe = id && namesake?.id ? byKey.get(`${id} ${key}`) : namesake;
     if (recipe) {
       recipe.rows.push(row);
     } else {
-      recipe = { name, isBatch, rows: [row] };
+      recipe = { name, kind, rows: [row] };
       recipes.push(recipe);
     }
     recipe.id ??= id;

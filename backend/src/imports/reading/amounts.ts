@@ -56,9 +56,17 @@ function splitUnit(cell: Cell): { number: Cell; unit?: Reading<Unit> } {
       NUMBER_AND_UNIT.exec(cell)) ||
     [];
   if (!number || !word) return { number: cell };
+  const unit = standardUnit(word.replace(CONTAINER, ''));
+  if (unit) return { number, unit };
+  // `750 ml or so` is not a unit of the item's own.
+  const hasStrayWords = [...word.matchAll(/\s+/g)].some(({ index }) =>
+    standardUnit(word.slice(0, index)),
+  );
   return {
     number,
-    unit: standardUnit(word.replace(CONTAINER, '')) ?? toUnit(word),
+    unit: hasStrayWords
+      ? new Problem(`${quote(cell)} has words after its unit. Remove them.`)
+      : toUnit(word),
   };
 }
 

@@ -2,10 +2,10 @@ import type {
   ImportChoices,
   ImportKind,
 } from '@coffee-cart/core/contracts/imports';
+import { utils, write } from '@e965/xlsx';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
-import writeExcelFile from 'write-excel-file/node';
 import { LAYOUTS } from '../columns';
 import { figure, writeCsv } from '../exporting/csv';
 import { readTable } from './table';
@@ -22,6 +22,13 @@ const fieldsOf = async (...args: Parameters<typeof read>) => {
   expect(rows.flatMap(({ errors }) => errors)).toEqual([]);
   return rows.map(({ fields }) => fields);
 };
+
+function workbook(sheets: Record<string, unknown[][]>): Buffer {
+  const book = utils.book_new();
+  for (const [name, rows] of Object.entries(sheets))
+    utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
+  return write(book, { type: 'buffer' });
+}
 
 /** Reads one column: each cell's value, or its error. */
 async function column(
@@ -89,34 +96,25 @@ describe('files as people save them', () => {
   });
 
   test('a workbook: the fitting sheet is chosen, and its cells keep their types', async () => {
-    const date = (value: string) => ({
-      value: new Date(value),
-      format: 'dd/mm/yyyy',
+    const day = (serial: number) => ({ t: 'n', v: serial, z: 'd/m/yy' });
+    const file = workbook({
+      Staff: [
+        ['Name', 'Phone'],
+        ['Sam', '555'],
+      ],
+      List: [
+        ['Our machines'],
+        lines[0].split(','),
+        [
+          'Café crème machine',
+          { t: 'n', v: 123, z: '00000' },
+          day(45291),
+          1299.5,
+          'Left, at the back',
+        ],
+        ['Fridge', null, day(45355), 27.830000000000002],
+      ],
     });
-    const file = await writeExcelFile([
-      {
-        sheet: 'Staff',
-        data: [
-          ['Name', 'Phone'],
-          ['Sam', '555'],
-        ],
-      },
-      {
-        sheet: 'List',
-        data: [
-          ['Our machines'],
-          lines[0].split(','),
-          [
-            'Café crème machine',
-            '00123',
-            date('2023-12-31'),
-            1299.5,
-            'Left, at the back',
-          ],
-          ['Fridge', null, date('2024-03-04'), 27.830000000000002],
-        ],
-      },
-    ]).toBuffer();
     expect(await fieldsOf('equipment', file)).toEqual(expected);
     expect(await read('equipment', file)).toMatchObject({
       sheets: ['Staff', 'List'],
@@ -125,6 +123,27 @@ describe('files as people save them', () => {
     });
     expect(await fieldsOf('equipment', file, { sheet: 'Staff' })).toEqual([
       { name: 'Sam' },
+    ]);
+  });
+
+  test('a formula gives its result, and one without is a problem', async () => {
+    const file = workbook({
+      List: [
+        ['Name', 'Price', 'Unused'],
+        ['Jug', { t: 'n', v: 4, f: '2*2' }, { t: 'e', v: 0x07 }],
+        ['Mug', { t: 'e', v: 0x2a, f: 'NA()' }],
+        [{ t: 'e', v: 0x07, f: '1/0' }, 1],
+        ['Cup', { t: 'n', f: '2*2' }],
+      ],
+    });
+    const problem = (column: string, text: string) => ({
+      errors: [{ column, message: expect.stringContaining(text) }],
+    });
+    expect((await read('equipment', file)).rows).toMatchObject([
+      { fields: { purchasePrice: '4' }, errors: [] },
+      { row: 3, ...problem('Price', '#N/A') },
+      { row: 4, ...problem('Name', '#DIV/0!') },
+      { row: 5, ...problem('Price', 'no result') },
     ]);
   });
 
@@ -227,7 +246,7 @@ describe('numbers', () => {
     ).toEqual([
       'Must be 0 or more.',
       'Must be 1000000000 or less.',
-      '“#REF!” is not a number.',
+      expect.stringContaining('no result (#REF!)'),
     ]);
     expect((await column('inventory', 'Density', ['1.031'])).values).toEqual([
       '1.031',
@@ -327,6 +346,15 @@ describe('amounts', () => {
       { quantity: '5', unit: 'lb' },
       { quantity: '32', unit: 'fl_oz', count: 12 },
       { quantity: '0.5', unit: 'gal' },
+    ]);
+  });
+
+  test('words after a unit do not become a unit', async () => {
+    const cells = ['750 ml or so', '2 fl oz each time', '24 small cookies'];
+    expect((await column('menu', 'Batch yield', cells)).values).toEqual([
+      expect.stringContaining('words after its unit'),
+      expect.stringContaining('words after its unit'),
+      { quantity: '24', unit: 'small cookies' },
     ]);
   });
 

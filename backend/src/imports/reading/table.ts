@@ -25,7 +25,6 @@ import {
   type SheetRow,
 } from './sheet';
 import { tidyLine } from './texts';
-import { isWorkbook, readWorkbook } from './workbook';
 
 export interface TableRow<Fields = Record<string, unknown>> {
   row: number;
@@ -47,6 +46,8 @@ export type Table<Fields = Record<string, unknown>> = Pick<
 
 const TOTAL = /^(grand |sub ?)?totals?:?$/i;
 const SAMPLE_LENGTH = 60;
+const FORMULA_ERROR = /^#(N\/A|NAME\?|DIV\/0!|[A-Z]{3,}!)$/;
+const ZIP_SIGNATURE = 'PK\x03\x04';
 
 function chooseSheet(layout: Layout, sheets: Sheet[], wanted?: string): Sheet {
   const rate = ({ name, rows }: Sheet): number =>
@@ -107,6 +108,14 @@ function holdsNoRecord({ cells }: SheetRow, headers: string[]): boolean {
   );
 }
 
+function failedFormula(cell: Cell | undefined): Problem | undefined {
+  return typeof cell === 'string' && FORMULA_ERROR.test(cell)
+    ? new Problem(
+        `A formula here has no result (${cell}). Correct it in your spreadsheet program and save the file again.`,
+      )
+    : undefined;
+}
+
 function readRows(
   layout: Layout,
   body: SheetRow[],
@@ -121,12 +130,11 @@ function readRows(
   for (const { index, header, field } of columns) {
     const column = field && layout.columns[field];
     if (!column) continue;
-    const readings = column.read(
-      body.map(({ cells }) => cells[index] ?? ''),
-      { index, header, unit: splitHeaderUnit(header).unit, ask },
-    );
+    const cells = body.map(({ cells }) => cells[index] ?? '');
+    const unit = splitHeaderUnit(header).unit;
+    const readings = column.read(cells, { index, header, unit, ask });
     rows.forEach(({ fields, errors }, position) => {
-      const reading = readings[position];
+      const reading = failedFormula(cells[position]) ?? readings[position];
       if (reading instanceof Problem) {
         errors.push({ column: header, message: reading.message });
       } else if (reading !== undefined) {
@@ -162,8 +170,9 @@ export async function readTable(
   const empty = new Refusal('unreadable_file', 'The file is empty.');
   if (bytes.length === 0) throw empty;
   const { ask, questions } = collectQuestions(choices.answers);
-  const sheets = isWorkbook(bytes)
-    ? await readWorkbook(bytes)
+  const isWorkbook = bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE;
+  const sheets = isWorkbook
+    ? (await import('./workbook')).readWorkbook(bytes)
     : [
         readDelimited(
           decodeText(bytes, ask),

@@ -5,7 +5,6 @@ import { eachCell, Problem, quote, refined, type ColumnReader } from './column';
 import { unguardText } from './formula-guard';
 
 const NOTHING = /^([-–—]+|n\/?a|none|null)$/i;
-const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!)$/;
 const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
 
 export const saysNothing = (text: string): boolean => NOTHING.test(text);
@@ -28,9 +27,6 @@ function text(
 ): ColumnReader<string> {
   return eachCell((cell) => {
     const value = tidy(unguardText(String(cell)));
-    if (FORMULA_ERROR.test(value)) {
-      return new Problem(`${quote(value)} is a formula that failed.`);
-    }
     if (value.includes('\uFFFD')) {
       return new Problem(
         `${quote(value)} has a letter that cannot be read. Save the file as “CSV UTF-8” or XLSX.`,

@@ -1,52 +1,82 @@
 import { IMPORT_LIMITS } from '@coffee-cart/core/contracts/imports';
-import { unzipSync } from 'fflate';
-import readExcelFile from 'read-excel-file/universal';
+import { read, SSF, type CellObject } from '@e965/xlsx';
+import { unzipSync, zipSync } from 'fflate';
 import {
   isFilled,
   notASpreadsheet,
   Refusal,
   type Cell,
   type Sheet,
+  type SheetRow,
 } from './sheet';
 
-export const isWorkbook = (bytes: Buffer): boolean =>
-  bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+/** `000000` or `"SN-"0000`: a code, whose zeros are part of it. */
+const PADDED_FORMAT = /^[^.,%#]*00[^.,%#]*$/;
+/** A spreadsheet's own word for a formula that it could not work out. */
+const NO_RESULT = '#CALC!';
 
-/** Unpacking never writes past the size that an entry declares. */
-function declaredSize(bytes: Buffer): number {
+/**
+ * The workbook, stored uncompressed. Unlike the parser, this never unpacks
+ * past the size that an entry declares.
+ */
+function unpacked(bytes: Buffer): Uint8Array {
   let size = 0;
-  unzipSync(bytes, {
+  const files = unzipSync(bytes, {
     filter: ({ originalSize }) => {
       size += originalSize;
-      return false;
-    },
-  });
-  return size;
-}
-
-function toCell(value: unknown): Cell {
-  if (typeof value === 'number') return value;
-  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '####';
-  return String(value ?? '');
-}
-
-export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  try {
-    if (declaredSize(bytes) > IMPORT_LIMITS.unpackedBytes) {
+      if (size <= IMPORT_LIMITS.unpackedBytes) return true;
       throw new Refusal(
         'too_large',
         `The workbook is larger than ${IMPORT_LIMITS.unpackedBytes / 2 ** 20} MB once unpacked. Save the one sheet that you need as CSV.`,
       );
-    }
-    const sheets = await readExcelFile(new Uint8Array(bytes).buffer);
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data
-        .map((values, index) => ({
-          number: index + 1,
-          cells: values.map(toCell),
-        }))
-        .filter(({ cells }) => cells.some(isFilled)),
+    },
+  });
+  return zipSync(files, { level: 0 });
+}
+
+function toCell(cell: CellObject, date1904?: boolean): Cell {
+  const { t: type, v: value, w: shown, z: format = '', f: formula } = cell;
+  if (type === 'e') return shown ?? NO_RESULT;
+  if (type === 'z' || value === undefined) return formula ? NO_RESULT : '';
+  if (typeof value !== 'number') return String(value).trim();
+  if (SSF.is_date(format))
+    return SSF.format('yyyy-mm-dd', value, { date1904 }) || '####';
+  const isCode = Number.isInteger(value) && PADDED_FORMAT.test(`${format}`);
+  return isCode ? (shown ?? value) : value;
+}
+
+/** Every row is as wide as the widest, so that a column needs no header. */
+function toRows(data: CellObject[][], date1904?: boolean): SheetRow[] {
+  const rows = data.flatMap((row, index) => {
+    const cells = row.map((cell) => toCell(cell, date1904));
+    return cells.some(isFilled) ? { number: index + 1, cells } : [];
+  });
+  const width = rows.reduce(
+    (widest, { cells }) => Math.max(widest, cells.findLastIndex(isFilled) + 1),
+    0,
+  );
+  return rows.map(({ number, cells }) => ({
+    number,
+    cells: Array.from({ length: width }, (_, index) => cells[index] ?? ''),
+  }));
+}
+
+export function readWorkbook(bytes: Buffer): Sheet[] {
+  try {
+    const { Sheets, SheetNames, Workbook } = read(
+      Buffer.from(unpacked(bytes)),
+      {
+        dense: true,
+        cellNF: true,
+        cellHTML: false,
+        sheetStubs: true,
+        nodim: true,
+      },
+    );
+    const date1904 = Workbook?.WBProps?.date1904;
+    return SheetNames.map((name) => ({
+      name,
+      rows: toRows(Sheets[name]?.['!data'] ?? [], date1904),
     }));
   } catch (error) {
     throw error instanceof Refusal ? error : notASpreadsheet();

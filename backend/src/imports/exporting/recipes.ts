@@ -1,17 +1,14 @@
-import type { Pricing } from '@coffee-cart/core/contracts/account';
-import type { Line } from '@coffee-cart/core/contracts/menu';
+import type {
+  Line,
+  MenuOption,
+  Source,
+} from '@coffee-cart/core/contracts/menu';
 import {
   byId,
-  Coster,
-  costSize,
-  describeProblem,
-  netPrice,
-  pricingFor,
+  optionSources,
   sourceId,
-  STANDING_LABELS,
   type SizeRecipe,
 } from '@coffee-cart/core/costing';
-import { currencyDigits } from '@coffee-cart/core/numbers';
 import { unitLabel } from '@coffee-cart/core/units';
 import { menuLayout } from '../columns/menu';
 import type { StoredBatch } from '../planning/batches';
@@ -24,7 +21,6 @@ import {
   figure,
   money,
   percent,
-  rounded,
   sizes,
   writeTable,
   type CsvColumn,
@@ -34,10 +30,11 @@ import {
 const { columns } = menuLayout;
 
 interface RecipeRow {
-  recipe: StoredDrink | StoredBatch;
+  recipe: { id: string; name: string };
   drink?: StoredDrink;
   size?: SizeRecipe;
   batch?: StoredBatch;
+  option?: MenuOption;
   line?: Line;
   isFirst: boolean;
 }
@@ -52,12 +49,13 @@ const once =
   (row: RecipeRow): Value =>
     row.isFirst ? cell(row) : null;
 
-function recipeRows({ drinks, batches }: MenuState): RecipeRow[] {
+function recipeRows({ drinks, batches, options }: MenuState): RecipeRow[] {
   const onMenu = drinks.filter(({ archived }) => !archived);
   const used = new Set(
-    [...onMenu.flatMap((drink) => drink.sizes), ...batches].flatMap(
-      ({ lines }) => lines.map(sourceId),
-    ),
+    [...onMenu.flatMap((drink) => drink.sizes), ...batches]
+      .flatMap<Source>(({ lines }) => lines)
+      .concat(options.flatMap(optionSources))
+      .map(sourceId),
   );
   const rowsByRecipe = [
     ...onMenu.map((drink) =>
@@ -75,6 +73,9 @@ function recipeRows({ drinks, batches }: MenuState): RecipeRow[] {
       .map((batch) =>
         eachLine(batch.lines).map((line) => ({ recipe: batch, batch, line })),
       ),
+    ...options.map((option) =>
+      eachLine(option.lines).map((line) => ({ recipe: option, option, line })),
+    ),
   ];
   return rowsByRecipe.flatMap((rows) =>
     rows.map((row, position) => ({ ...row, isFirst: position === 0 })),
@@ -85,16 +86,41 @@ export function writeRecipes(state: MenuState): string {
   const usables = [...state.ingredients, ...state.batches];
   const usablesById = byId(usables);
   const namesakes = groupBy(usables, ({ name }) => nameKey(name));
-  const usedBy = ({ line }: RecipeRow) =>
-    line && usablesById.get(sourceId(line));
-  const idOfNamesake = (row: RecipeRow): string | undefined => {
-    const used = usedBy(row);
-    return used && namesakes.get(nameKey(used.name))?.[1] && used.id;
-  };
+  const optionsById = byId(state.options);
   const rows = recipeRows(state);
-  const ingredientIds: CsvColumn<RecipeRow>[] = rows.some(idOfNamesake)
-    ? [[columns.ingredientId.label, idOfNamesake]]
-    : [];
+
+  /** A name, and an id too where a name is not enough. */
+  function naming(
+    field: 'ingredient' | 'replaces',
+    sourceIn: (row: RecipeRow) => Source | undefined,
+  ): [name: CsvColumn<RecipeRow>, id: CsvColumn<RecipeRow>[]] {
+    const used = (row: RecipeRow) => {
+      const source = sourceIn(row);
+      return source && usablesById.get(sourceId(source));
+    };
+    const idOfNamesake = (row: RecipeRow): string | undefined =>
+      namesakes.get(nameKey(used(row)?.name))?.[1] && used(row)?.id;
+    return [
+      [columns[field].label, (row) => used(row)?.name],
+      rows.some(idOfNamesake)
+        ? [[columns[`${field}Id`].label, idOfNamesake]]
+        : [],
+    ];
+  }
+  const [ingredient, ingredientIds] = naming(
+    'ingredient',
+    ({ line, option }) => line ?? option?.swap?.to,
+  );
+  const [replaces, replacedIds] = naming(
+    'replaces',
+    ({ option }) => option?.swap?.from,
+  );
+  const offers = ({ drink }: RecipeRow): Value => {
+    const names = drink?.optionIds
+      .flatMap((id) => optionsById.get(id)?.name ?? [])
+      .sort();
+    return names?.join(names.some((name) => name.includes(';')) ? '\n' : '; ');
+  };
 
   return writeTable<RecipeRow>(
     [
@@ -102,14 +128,17 @@ export function writeRecipes(state: MenuState): string {
       [columns.size.label, ({ size }) => size?.name],
       [columns.category.label, ({ drink }) => drink?.category],
       [columns.price.label, ({ size }) => money(size?.price, state.currency)],
-      [columns.ingredient.label, (row) => usedBy(row)?.name],
+      ingredient,
       [columns.quantity.label, ({ line }) => figure(line?.quantity)],
       [columns.unit.label, ({ line }) => line && unitLabel(line.unit)],
       [
         columns.batchYield.label,
         ({ batch }) => batch && amount(batch.yieldQuantity, batch.yieldUnit),
       ],
-      [columns.method.label, once(({ recipe }) => recipe.method)],
+      [
+        columns.method.label,
+        once(({ drink, batch }) => (drink ?? batch)?.method),
+      ],
       [
         columns.targetMarginPercent.label,
         once(({ drink }) => percent(drink?.targetMarginPercent)),
@@ -119,54 +148,15 @@ export function writeRecipes(state: MenuState): string {
         once(({ batch }) => figure(batch?.densityGPerMl)),
       ],
       [columns.unitSizes.label, once(({ batch }) => sizes(batch?.unitSizes))],
+      [columns.options.label, once(offers)],
+      [
+        columns.upcharge.label,
+        ({ option }) => money(option?.upcharge, state.currency),
+      ],
+      replaces,
       [columns.id.label, ({ recipe }) => recipe.id],
       ...ingredientIds,
-    ],
-    rows,
-  );
-}
-
-/** A row for each size. Imported back, it sets prices and leaves recipes be. */
-export function writeCostedMenu(state: MenuState, pricing: Pricing): string {
-  const { currency } = state;
-  const places = currencyDigits(currency) + 2;
-  const coster = new Coster(state);
-  const rows = state.drinks
-    .filter(({ archived }) => !archived)
-    .flatMap((drink) =>
-      drink.sizes.map((size) => ({
-        drink,
-        size,
-        ...costSize(drink, size, coster, pricing),
-      })),
-    );
-  return writeTable(
-    [
-      [columns.name.label, ({ drink }) => drink.name],
-      [columns.size.label, ({ size }) => size.name],
-      [columns.category.label, ({ drink }) => drink.category],
-      [columns.price.label, ({ size }) => money(size.price, currency)],
-      ['Cost to make', ({ cost }) => rounded(cost, places)],
-      [
-        'Profit',
-        ({ size, cost }) =>
-          rounded(cost && netPrice(size.price, pricing).sub(cost), places),
-      ],
-      ['Margin %', ({ marginPercent }) => rounded(marginPercent, 1)],
-      [
-        'Margin aimed for %',
-        ({ drink }) => figure(pricingFor(drink, pricing).targetMarginPercent),
-      ],
-      [
-        'Suggested price',
-        ({ suggestedPrice }) => money(suggestedPrice, currency),
-      ],
-      ['Standing', ({ standing }) => STANDING_LABELS[standing]],
-      [
-        'What is missing',
-        ({ problems }) => problems.map(describeProblem).join('; '),
-      ],
-      [columns.id.label, ({ drink }) => drink.id],
+      ...replacedIds,
     ],
     rows,
   );
