@@ -91,3 +91,23 @@ test('done survives a reload, and tiles outlast an outage', async ({
   await poll();
   await expect(banner).toBeHidden();
 });
+
+test('the newest of many orders is reached by scrolling', async ({
+  cart,
+  open,
+  clover,
+}) => {
+  await cart.owner.post('/pos/link', clover.account);
+  for (let number = 1; number <= 30; number++) {
+    clover.ringUp(['Latte'], {
+      title: `Guest ${number}`,
+      createdTime: Date.now() - (31 - number) * 60_000,
+    });
+  }
+  const page = await open(cart.employee, 'kitchen');
+  const last = page.getByTestId('order').last();
+  await expect(async () => {
+    await last.scrollIntoViewIfNeeded();
+    expect(await last.textContent()).toContain('Guest 30');
+  }).toPass({ intervals: [100] });
+});

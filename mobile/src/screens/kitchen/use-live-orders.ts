@@ -8,7 +8,7 @@ import type { QueryState } from '../../components/QueryView';
 const POLL_MS = 10_000;
 const FAILURES_BEFORE_BANNER = 3;
 
-interface LiveOrders {
+export interface LiveOrders {
   /** Its data is the last good answer, kept through failures. */
   query: QueryState<Orders>;
   reconnecting: boolean;
