@@ -241,11 +241,13 @@ CREATE TABLE "status_changes" (
 	"at" timestamp(3) with time zone NOT NULL,
 	"reason" text NOT NULL,
 	"fault_id" uuid,
+	"repair_log_id" uuid,
 	"member_id" uuid NOT NULL,
 	"author_name" text NOT NULL,
 	CONSTRAINT "status_changes_businessId_id_unique" UNIQUE("business_id","id"),
 	CONSTRAINT "status_changes_businessId_equipmentId_at_unique" UNIQUE("business_id","equipment_id","at"),
-	CONSTRAINT "status_changes_businessId_faultId_unique" UNIQUE("business_id","fault_id")
+	CONSTRAINT "status_changes_businessId_faultId_unique" UNIQUE("business_id","fault_id"),
+	CONSTRAINT "status_changes_businessId_repairLogId_unique" UNIQUE("business_id","repair_log_id")
 );
 --> statement-breakpoint
 ALTER TABLE "status_changes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -604,6 +606,7 @@ ALTER TABLE "maintenance_costs" ADD CONSTRAINT "vendor_id_fk" FOREIGN KEY ("busi
 ALTER TABLE "status_changes" ADD CONSTRAINT "status_changes_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_changes" ADD CONSTRAINT "equipment_id_fk" FOREIGN KEY ("business_id","equipment_id") REFERENCES "public"."equipment"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_changes" ADD CONSTRAINT "fault_id_fk" FOREIGN KEY ("business_id","fault_id") REFERENCES "public"."faults"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_changes" ADD CONSTRAINT "repair_log_id_fk" FOREIGN KEY ("business_id","repair_log_id") REFERENCES "public"."maintenance_logs"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_changes" ADD CONSTRAINT "member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_assignments" ADD CONSTRAINT "event_assignments_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_assignments" ADD CONSTRAINT "event_id_fk" FOREIGN KEY ("business_id","event_id") REFERENCES "public"."events"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -672,7 +675,7 @@ CREATE INDEX "care_schedules_business_id_equipment_id_index" ON "care_schedules"
 CREATE INDEX "faults_business_id_equipment_id_index" ON "faults" USING btree ("business_id","equipment_id");--> statement-breakpoint
 CREATE INDEX "faults_business_id_repair_log_id_index" ON "faults" USING btree ("business_id","repair_log_id");--> statement-breakpoint
 CREATE INDEX "maintenance_logs_business_id_equipment_id_date_id_index" ON "maintenance_logs" USING btree ("business_id","equipment_id","date","id");--> statement-breakpoint
-CREATE INDEX "maintenance_logs_business_id_schedule_id_date_index" ON "maintenance_logs" USING btree ("business_id","schedule_id","date");--> statement-breakpoint
+CREATE INDEX "maintenance_logs_business_id_schedule_id_date_early_for_index" ON "maintenance_logs" USING btree ("business_id","schedule_id","date","early_for");--> statement-breakpoint
 CREATE INDEX "maintenance_costs_receipt_id_index" ON "maintenance_costs" USING btree ("receipt_id");--> statement-breakpoint
 CREATE INDEX "event_assignments_member_id_index" ON "event_assignments" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "events_by_end" ON "events" USING btree ("business_id","ends_at");--> statement-breakpoint
@@ -754,7 +757,7 @@ CREATE POLICY "updates" ON "maintenance_costs" AS PERMISSIVE FOR UPDATE TO "coff
 CREATE POLICY "deletes" ON "maintenance_costs" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "reads" ON "status_changes" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()));--> statement-breakpoint
 CREATE POLICY "inserts" ON "status_changes" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or (status = 'needs_repair' and member_id = (select current_member_id()) and exists (select from faults where faults.id = fault_id and faults.equipment_id = status_changes.equipment_id and resolved_at is null and member_id = (select current_member_id())))));--> statement-breakpoint
-CREATE POLICY "updates" ON "status_changes" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (false);--> statement-breakpoint
+CREATE POLICY "updates" ON "status_changes" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "status_changes" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (false);--> statement-breakpoint
 CREATE POLICY "reads" ON "event_assignments" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or member_id = (select current_member_id())));--> statement-breakpoint
 CREATE POLICY "inserts" ON "event_assignments" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
@@ -800,10 +803,10 @@ CREATE POLICY "reads" ON "notes" AS PERMISSIVE FOR SELECT TO "coffee_cart_member
 CREATE POLICY "inserts" ON "notes" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "notes" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "deletes" ON "notes" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
-CREATE POLICY "reads" ON "photos" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'equipment' then exists (select from equipment record where record.id = owner_id and true) when 'inventory' then exists (select from inventory_items record where record.id = owner_id and true) when 'document' then exists (select from documents record where record.id = owner_id and true) when 'receipt' then exists (select from receipts record where record.id = owner_id and true) when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and true) when 'fault' then exists (select from faults record where record.id = owner_id and true) else false end));--> statement-breakpoint
-CREATE POLICY "inserts" ON "photos" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint
-CREATE POLICY "updates" ON "photos" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint
-CREATE POLICY "deletes" ON "photos" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or case owner_type when 'maintenance' then exists (select from maintenance_logs record where record.id = owner_id and record.member_id = (select current_member_id())) when 'fault' then exists (select from faults record where record.id = owner_id and record.member_id = (select current_member_id())) else false end));--> statement-breakpoint
+CREATE POLICY "reads" ON "photos" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or owner_type in ('equipment', 'inventory', 'maintenance', 'fault')));--> statement-breakpoint
+CREATE POLICY "inserts" ON "photos" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or exists (select from maintenance_logs record where record.id = maintenance_id and record.member_id = (select current_member_id())) or exists (select from faults record where record.id = fault_id and record.member_id = (select current_member_id()))));--> statement-breakpoint
+CREATE POLICY "updates" ON "photos" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or exists (select from maintenance_logs record where record.id = maintenance_id and record.member_id = (select current_member_id())) or exists (select from faults record where record.id = fault_id and record.member_id = (select current_member_id()))));--> statement-breakpoint
+CREATE POLICY "deletes" ON "photos" AS PERMISSIVE FOR DELETE TO "coffee_cart_member" USING (business_id = (select current_business_id()) and ((select owned_business_id()) is not null or exists (select from maintenance_logs record where record.id = maintenance_id and record.member_id = (select current_member_id())) or exists (select from faults record where record.id = fault_id and record.member_id = (select current_member_id()))));--> statement-breakpoint
 CREATE POLICY "reads" ON "pos_links" AS PERMISSIVE FOR SELECT TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "inserts" ON "pos_links" AS PERMISSIVE FOR INSERT TO "coffee_cart_member" WITH CHECK (business_id = (select owned_business_id()));--> statement-breakpoint
 CREATE POLICY "updates" ON "pos_links" AS PERMISSIVE FOR UPDATE TO "coffee_cart_member" USING (business_id = (select owned_business_id()));--> statement-breakpoint

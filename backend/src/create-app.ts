@@ -15,6 +15,9 @@ import { serveOpenApi } from './http/open-api';
 import { securityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 
+// The default level takes longer on a large reply than its smaller size saves.
+const QUICK_COMPRESSION = { level: 1, chunkSize: 65_536 };
+
 const apiDefaults: RequestHandler = (request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
   // Any other body would be ignored, and an edit would seem to have worked.
@@ -50,7 +53,7 @@ export async function createApp(
   serveWebApp(app);
   app.use(
     requestLog(terminal),
-    compression(),
+    compression(QUICK_COMPRESSION),
     apiDefaults,
     diskReserve(settings),
   );

@@ -16,6 +16,7 @@ import {
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
+import { onePage } from '../database/paging';
 import { ChecklistsService } from './checklists.service';
 import {
   CreateChecklistDto,
@@ -34,9 +35,8 @@ export class ChecklistsController {
 
   @Get('checklists')
   @For('staff', 'List the checklist templates')
-  async list(@As() caller: Caller): Promise<Page<ChecklistTemplate>> {
-    const items = await caller.read((scope) => this.templates.list(scope));
-    return { items, next: null };
+  list(@As() caller: Caller): Promise<Page<ChecklistTemplate>> {
+    return onePage(caller.read((scope) => this.templates.list(scope)));
   }
 
   @Get('checklists/:id')
@@ -84,13 +84,10 @@ export class ChecklistsController {
 
   @Get('checklist-runs')
   @For('staff', "List a day's runs, today's unless a date is given")
-  async runs(
+  runs(
     @As() caller: Caller,
     @Query() { date }: RunsQuery,
   ): Promise<Page<ChecklistRun>> {
-    const items = await caller.read((scope) =>
-      this.checklists.runs(scope, date),
-    );
-    return { items, next: null };
+    return onePage(caller.read((scope) => this.checklists.runs(scope, date)));
   }
 }

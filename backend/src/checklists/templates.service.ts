@@ -7,7 +7,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, not } from 'drizzle-orm';
 import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
-import { deleteOrArchive, hasChanges, one } from '../database/records';
+import { deleteOrArchive, one, updateRecord } from '../database/records';
 import { checklistTemplates as templates } from './checklists.schema';
 
 const { businessId, archived, ...columns } = getTableColumns(templates);
@@ -54,9 +54,7 @@ export class TemplatesService {
     changes: Partial<SaveChecklistTemplate>,
   ): Promise<ChecklistTemplate> {
     if (changes.steps) checkSteps(changes.steps);
-    if (hasChanges(changes)) {
-      await scope.tx.update(templates).set(changes).where(eq(templates.id, id));
-    }
+    await updateRecord(scope.tx, templates, id, changes);
     return this.get(scope, id);
   }
 

@@ -11,11 +11,12 @@ import {
   withEdit,
 } from '@coffee-cart/core/daily-logs';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, gte, lte, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { StaleError } from '../common/errors';
 import type { Scope } from '../common/scope';
+import { readRows } from '../database/json';
 import { newestFirst } from '../database/paging';
-import { one } from '../database/records';
+import { deleteRecord, one } from '../database/records';
 import { dailyLogs } from './daily-logs.schema';
 import type { DailyLogsQuery } from './dto/daily-log.dto';
 
@@ -33,18 +34,15 @@ export class DailyLogsService {
       cursor,
       size: LOGS_A_PAGE,
     });
-    const rows = await tx
-      .select(columns)
-      .from(dailyLogs)
-      .where(
-        and(
-          from ? gte(dailyLogs.date, from) : undefined,
-          to ? lte(dailyLogs.date, to) : undefined,
-          page.after,
-        ),
-      )
-      .orderBy(...page.order)
-      .limit(page.limit);
+    const within = and(
+      from ? gte(dailyLogs.date, from) : undefined,
+      to ? lte(dailyLogs.date, to) : undefined,
+    );
+    const rows = await readRows(
+      tx,
+      columns,
+      sql`${dailyLogs} ${page.clauses(within)}`,
+    );
     return page.of(rows, (log) => log.date);
   }
 
@@ -89,10 +87,7 @@ export class DailyLogsService {
   }
 
   async remove({ tx }: Scope, id: string): Promise<void> {
-    await one(
-      tx.delete(dailyLogs).where(eq(dailyLogs.id, id)).returning(),
-      'log',
-    );
+    await deleteRecord(tx, dailyLogs, id, 'log');
   }
 
   private async edit(

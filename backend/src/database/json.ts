@@ -23,6 +23,13 @@ function spelled(field: PgColumn | SQL): SQL {
     : sql`${field}`;
 }
 
+/** A column of a table that an outer join may not find. */
+export function orNull<Column extends PgColumn>(
+  column: Column,
+): SQL<Column['_']['data'] | null> {
+  return sql`${spelled(column)}`;
+}
+
 function select(fields: Fields): SQL {
   const list = Object.entries(fields).map(
     ([key, field]) => sql`${spelled(field)} as ${sql.identifier(key)}`,
@@ -51,15 +58,41 @@ export function jsonFirst<F extends Fields>(
   return sql`(select to_json(found) from (${select(fields)} from ${from} limit 1) found)`;
 }
 
-/** `writes` is a `with` clause to run in the same statement, unseen by `json`. */
+/** `before` is a `with` clause. What it writes is unseen by `json`. */
 export async function readJson<Value>(
   tx: Db,
   json: SQL<Value>,
-  writes?: SQL,
+  before?: SQL,
 ): Promise<Value> {
   const rows = await rowsOf<{ json: Value }>(
     tx,
-    sql`${writes} select ${json} as json`,
+    sql`${before} select ${json} as json`,
   );
   return rows[0]?.json as Value;
+}
+
+/**
+ * Rows, sent as one JSON list for each column. PostgreSQL writes those twice as
+ * fast as objects, for which it looks up every field's type in every row.
+ */
+export async function readRows<F extends Fields>(
+  tx: Db,
+  fields: F,
+  from: SQL,
+): Promise<Values<F>[]> {
+  const keys = Object.keys(fields);
+  const lists = sql.raw(
+    keys.map((key) => `json_agg("${key}") as "${key}"`).join(),
+  );
+  const [columns = {}] = await rowsOf<Record<string, unknown[] | null>>(
+    tx,
+    sql`select ${lists} from (${select(fields)} from ${from}) found`,
+  );
+  const values = Object.values(columns);
+  return (values[0] ?? []).map((_, index) => {
+    // Starting from a copy gives every row the same, fast, shape.
+    const row: Record<string, unknown> = { ...columns };
+    keys.forEach((key, column) => (row[key] = values[column]?.[index]));
+    return row as Values<F>;
+  });
 }

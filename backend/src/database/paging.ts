@@ -1,7 +1,7 @@
 import type { Page } from '@coffee-cart/core/contracts/common';
 import { LIMITS } from '@coffee-cart/core/contracts/limits';
 import { isUUID } from 'class-validator';
-import { asc, desc, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { InvalidError } from '../common/errors';
 
@@ -10,6 +10,8 @@ export interface Paging {
   after: SQL | undefined;
   order: SQL[];
   limit: number;
+  /** The three as SQL, for rows that also pass `filter`. */
+  clauses(filter?: SQL): SQL;
   /** `sortKey` gives a row's value in the column that it is sorted by. */
   of<Row extends { id: string }>(
     rows: Row[],
@@ -20,6 +22,13 @@ export interface Paging {
 interface Options {
   cursor?: string;
   size?: number;
+}
+
+/** A list that is never long enough to need a second page. */
+export async function onePage<Item>(
+  items: Promise<Item[]>,
+): Promise<Page<Item>> {
+  return { items: await items, next: null };
 }
 
 export function encodeCursor(sortKey: string, id: string): string {
@@ -43,12 +52,18 @@ function paging(
 ): Paging {
   const last = cursor ? decodeCursor(cursor) : undefined;
   const beyond = sql.raw(direction === asc ? '>' : '<');
+  const after =
+    last &&
+    sql`(${sortBy(column)}, ${id}) ${beyond} (${sortBy(last.sortKey)}, ${last.id})`;
+  const order = [direction(sortBy(column)), direction(id)];
+  const limit = size + 1;
   return {
-    after:
-      last &&
-      sql`(${sortBy(column)}, ${id}) ${beyond} (${sortBy(last.sortKey)}, ${last.id})`,
-    order: [direction(sortBy(column)), direction(id)],
-    limit: size + 1,
+    after,
+    order,
+    limit,
+    clauses: (filter) =>
+      sql`where ${and(filter, after) ?? sql`true`}
+        order by ${sql.join(order, sql`, `)} limit ${sql.raw(String(limit))}`,
     of(rows, sortKey) {
       const final = rows.length > size ? rows[size - 1] : undefined;
       return {

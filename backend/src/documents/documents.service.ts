@@ -9,12 +9,13 @@ import type {
 import { addDays, expiryState } from '@coffee-cart/core/dates';
 import { expiryProblem } from '@coffee-cart/core/documents';
 import { Injectable } from '@nestjs/common';
-import { eq, getTableColumns, lte } from 'drizzle-orm';
+import { eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import type { PageQuery } from '../common/dto';
 import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
+import { readRows } from '../database/json';
 import { alphabetically } from '../database/paging';
-import { hasChanges, one } from '../database/records';
+import { deleteRecord, one, updateRecord } from '../database/records';
 import { coverKeyOf } from '../photos/photos.schema';
 import { documents } from './documents.schema';
 
@@ -40,12 +41,11 @@ function checkDates(document: CreateDocument): void {
 export class DocumentsService {
   async list(scope: Scope, query: PageQuery): Promise<Page<BusinessDocument>> {
     const page = alphabetically(documents.title, documents.id, query);
-    const rows = await scope.tx
-      .select(columns)
-      .from(documents)
-      .where(page.after)
-      .orderBy(...page.order)
-      .limit(page.limit);
+    const rows = await readRows(
+      scope.tx,
+      columns,
+      sql`${documents} ${page.clauses()}`,
+    );
     return page.of(
       rows.map((row) => withStatus(scope, row)),
       ({ title }) => title,
@@ -89,9 +89,7 @@ export class DocumentsService {
     id: string,
     changes: UpdateDocument,
   ): Promise<BusinessDocument> {
-    if (hasChanges(changes)) {
-      await scope.tx.update(documents).set(changes).where(eq(documents.id, id));
-    }
+    await updateRecord(scope.tx, documents, id, changes);
     // Checked as saved, so two edits at once can't pass one date each.
     const document = await this.get(scope, id);
     checkDates(document);
@@ -99,12 +97,6 @@ export class DocumentsService {
   }
 
   async remove({ tx }: Scope, id: string): Promise<void> {
-    await one(
-      tx
-        .delete(documents)
-        .where(eq(documents.id, id))
-        .returning({ id: documents.id }),
-      'document',
-    );
+    await deleteRecord(tx, documents, id, 'document');
   }
 }

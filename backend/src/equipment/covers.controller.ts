@@ -12,6 +12,7 @@ import {
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
+import { onePage } from '../database/paging';
 import { CoversService } from './covers.service';
 import { SaveCoverDto } from './dto/warranty.dto';
 
@@ -22,10 +23,7 @@ export class CoversController {
   @Get()
   @For('staff', 'List a machine’s warranty covers')
   list(@As() caller: Caller, @IdParam() id: string): Promise<Page<Cover>> {
-    return caller.read(async (scope) => ({
-      items: await this.covers.list(scope, id),
-      next: null,
-    }));
+    return onePage(caller.read((scope) => this.covers.list(scope, id)));
   }
 
   @Post()

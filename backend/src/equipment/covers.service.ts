@@ -3,12 +3,11 @@ import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
-import { one } from '../database/records';
+import { named, one } from '../database/records';
 import { checkTerm, endIn } from './cover-term';
 import { covers } from './covers.schema';
 import {
   coverFields,
-  named,
   readMachine,
   withLastDay,
   type Machine,
@@ -29,9 +28,7 @@ export class CoversService {
     coverId?: string,
   ): Promise<Cover> {
     const machine = await this.hold(scope, equipmentId);
-    const before = coverId
-      ? await named(machine.covers, coverId, 'cover')
-      : null;
+    const before = coverId ? named(machine.covers, coverId, 'cover') : null;
     const end = endIn(input, 'endDate') ?? before;
     if (!end) {
       throw new InvalidError({
@@ -56,7 +53,7 @@ export class CoversService {
   }
 
   async remove(scope: Scope, equipmentId: string, id: string): Promise<void> {
-    await named((await this.hold(scope, equipmentId)).covers, id, 'cover');
+    named((await this.hold(scope, equipmentId)).covers, id, 'cover');
     await scope.tx.delete(covers).where(eq(covers.id, id));
   }
 

@@ -1,5 +1,5 @@
 import { UNDO_MINUTES } from '@coffee-cart/core/contracts/maintenance';
-import { AppError, ForbiddenError } from '../common/errors';
+import { AppError, ForbiddenError, InvalidError } from '../common/errors';
 
 export class RetiredError extends AppError {
   constructor() {
@@ -11,6 +11,12 @@ export class RetiredError extends AppError {
 export class FaultClosedError extends AppError {
   constructor() {
     super(409, 'fault_closed', 'That fault has already been closed.');
+  }
+}
+
+export class RepairBeforeFaultError extends InvalidError {
+  constructor() {
+    super({ date: 'Cannot be before the fault.' });
   }
 }
 

@@ -90,7 +90,7 @@ export const maintenanceLogs = pgTable(
   (table) => [
     recordKey(table),
     index().on(table.businessId, table.equipmentId, table.date, table.id),
-    index().on(table.businessId, table.scheduleId, table.date),
+    index().on(table.businessId, table.scheduleId, table.date, table.earlyFor),
     belongsTo(table, table.equipmentId, equipment),
     belongsTo(table, table.scheduleId, careSchedules),
     belongsTo(table, table.memberId, members),

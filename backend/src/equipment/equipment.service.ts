@@ -9,18 +9,18 @@ import type {
 import type { CalendarDate } from '@coffee-cart/core/dates';
 import { downtimeOf } from '@coffee-cart/core/equipment';
 import { Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Scope } from '../common/scope';
 import { alphabetically } from '../database/paging';
-import { one } from '../database/records';
 import { VendorsService } from '../vendors/vendors.service';
 import { CostsService } from './costs.service';
 import type { EquipmentQuery } from './dto/equipment.dto';
 import { equipment, faults, maintenanceLogs } from './equipment.schema';
 import { FaultsService } from './faults.service';
-import { only, readEquipment, readMachine } from './machine-rows';
+import { readMachine, readMachines } from './machine-rows';
 import { saveMachines, type MachineChanges } from './save-machines';
 import { StatusService } from './status.service';
+import { toEquipment } from './to-equipment';
 
 interface Batch {
   create?: CreateEquipment[];
@@ -38,18 +38,13 @@ export class EquipmentService {
 
   async list(scope: Scope, query: EquipmentQuery): Promise<Page<Equipment>> {
     const page = alphabetically(equipment.name, equipment.id, query);
-    const rows = await readEquipment(
-      scope,
-      sql`where ${page.after ?? sql`true`}
-        order by ${sql.join(page.order, sql`, `)} limit ${page.limit}`,
-      query.asOf,
-    );
-
+    const machines = await readMachines(scope, page.clauses());
+    const rows = machines.map((each) => toEquipment(each, scope, query.asOf));
     return page.of(rows, ({ name }) => name);
   }
 
-  all(scope: Scope): Promise<Equipment[]> {
-    return readEquipment(scope);
+  async all(scope: Scope): Promise<Equipment[]> {
+    return (await readMachines(scope)).map((each) => toEquipment(each, scope));
   }
 
   async get(
@@ -57,8 +52,8 @@ export class EquipmentService {
     id: string,
     asOf?: CalendarDate,
   ): Promise<EquipmentDetail> {
-    const record = await one(readEquipment(scope, only(id), asOf), 'machine');
     const machine = await readMachine(scope, id);
+    const record = toEquipment(machine, scope, asOf);
     const statusChanges = await this.status.history(scope, id);
     const vendor = record.vendorId
       ? await this.vendors.get(scope, record.vendorId)

@@ -15,6 +15,7 @@ import {
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
+import { onePage } from '../database/paging';
 import {
   RecordRepairDto,
   ReportFaultDto,
@@ -30,10 +31,7 @@ export class FaultsController {
   @Get('faults')
   @For('staff', 'List a machine’s faults, newest first')
   list(@As() caller: Caller, @IdParam() id: string): Promise<Page<Fault>> {
-    return caller.read(async (scope) => ({
-      items: await this.faults.list(scope, id),
-      next: null,
-    }));
+    return onePage(caller.read((scope) => this.faults.list(scope, id)));
   }
 
   @Post('faults')

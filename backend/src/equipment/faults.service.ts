@@ -7,20 +7,25 @@ import type {
 } from '@coffee-cart/core/contracts/equipment';
 import type { MaintenanceLog } from '@coffee-cart/core/contracts/maintenance';
 import type { Claim, SaveClaim } from '@coffee-cart/core/contracts/warranty';
+import { dateAt } from '@coffee-cart/core/dates';
 import { coverageOn, isDown } from '@coffee-cart/core/equipment';
 import { Injectable } from '@nestjs/common';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { InvalidError } from '../common/errors';
 import { madeAt, type Scope } from '../common/scope';
 import { among } from '../database/bulk';
-import { jsonFirst, jsonList, readJson } from '../database/json';
-import { hasChanges, one } from '../database/records';
+import { jsonFirst, readRows } from '../database/json';
+import { named, one, updateRecord } from '../database/records';
 import { photoKeysOf } from '../photos/photos.schema';
-import { FaultClosedError, RetiredError } from './equipment.errors';
+import {
+  FaultClosedError,
+  RepairBeforeFaultError,
+  RetiredError,
+} from './equipment.errors';
 import { faults } from './equipment.schema';
-import { authorOf, happened, refuseFuture } from './happened';
+import { authorOf, happened, momentOn, refuseFuture } from './happened';
 import { LogsService } from './logs.service';
-import { named, readMachine, type Machine } from './machine-rows';
+import { readMachine, type Machine } from './machine-rows';
 import { claims } from './money.schema';
 import { StatusService } from './status.service';
 
@@ -45,13 +50,11 @@ export class FaultsService {
   ) {}
 
   async of({ tx, isOwner }: Scope, machine: Machine): Promise<Fault[]> {
-    const rows = await readJson(
+    const rows = await readRows(
       tx,
-      jsonList(
-        faultFields,
-        sql`${faults} where ${eq(faults.equipmentId, machine.id)}
-          order by ${faults.date} desc, ${faults.reportedAt} desc`,
-      ),
+      faultFields,
+      sql`${faults} where ${eq(faults.equipmentId, machine.id)}
+        order by ${faults.date} desc, ${faults.reportedAt} desc`,
     );
     return rows.map(({ claim, ...fault }) => ({
       ...fault,
@@ -106,11 +109,27 @@ export class FaultsService {
     id: string,
     changes: UpdateFault,
   ): Promise<Fault> {
-    await this.get(scope, equipmentId, id);
-    refuseFuture(scope, changes.date);
-    if (hasChanges(changes)) {
-      await scope.tx.update(faults).set(changes).where(eq(faults.id, id));
+    await this.status.hold(scope, equipmentId);
+    const before = await this.get(scope, equipmentId, id);
+    const { date = before.date } = changes;
+    if (date !== before.date) {
+      refuseFuture(scope, date);
+      if (
+        before.resolvedAt &&
+        date > dateAt(before.resolvedAt, scope.business.timeZone)
+      ) {
+        throw new InvalidError({
+          date: 'Cannot be after the fault was closed.',
+        });
+      }
+      await this.status.move(
+        scope,
+        'faultId',
+        id,
+        momentOn(scope, date, before.reportedAt),
+      );
     }
+    await updateRecord(scope.tx, faults, id, changes);
     return this.get(scope, equipmentId, id);
   }
 
@@ -124,13 +143,13 @@ export class FaultsService {
     const all = await this.list(scope, equipmentId);
     const open = all.filter(({ resolvedAt }) => resolvedAt === null);
     const fixed = faultIds
-      ? await Promise.all(faultIds.map((id) => named(all, id, 'fault')))
+      ? faultIds.map((id) => named(all, id, 'fault'))
       : open;
     if (fixed.some(({ resolvedAt }) => resolvedAt))
       throw new FaultClosedError();
     const { date, at } = happened(scope, entry);
     if (fixed.some((fault) => fault.date > date)) {
-      throw new InvalidError({ date: 'Cannot be before the fault.' });
+      throw new RepairBeforeFaultError();
     }
 
     const log = await this.logs.create(scope, equipmentId, {
@@ -148,8 +167,14 @@ export class FaultsService {
       );
     if (isDown(status) && open.every((fault) => fixed.includes(fault))) {
       await this.status.change(scope, [
-        { id: equipmentId, status: 'active', reason: log.description, at },
+        {
+          id: equipmentId,
+          status: 'active',
+          reason: log.description,
+          repairLogId: log.id,
+        },
       ]);
+      await this.status.move(scope, 'repairLogId', log.id, at);
     }
     return log;
   }

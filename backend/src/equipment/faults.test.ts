@@ -87,6 +87,66 @@ it('times an outage that was written up afterwards from noon to noon', async () 
   });
 });
 
+describe('correcting a date', () => {
+  async function outage() {
+    const cart = await machine();
+    const { owner, path, detail } = cart;
+    const fault = await owner.post(`${path}/faults`, { date: '2026-03-14' });
+    await owner.post(`${path}/status`, { status: 'in_repair' });
+    const repair = await owner.post(`${path}/repairs`, {
+      date: '2026-03-16',
+      description: 'Fixed',
+    });
+    return {
+      ...cart,
+      faultOn: (date, id = fault.id) =>
+        owner.patch(`${path}/faults/${id}`, { date }),
+      repairOn: (date) => owner.patch(`${path}/logs/${repair.id}`, { date }),
+      hoursDown: async () =>
+        Math.round((await detail()).downtime.totalMs / HOUR),
+    };
+  }
+
+  it('moves the downtime, either way', async () => {
+    const { faultOn, repairOn, hoursDown, detail } = await outage();
+    expect(await hoursDown()).toBe(48);
+    await faultOn('2026-03-11');
+    expect(await hoursDown()).toBe(120);
+    await repairOn('2026-03-12');
+    expect(await hoursDown()).toBe(24);
+    await repairOn('2026-03-25');
+    await faultOn('2026-03-22');
+    expect(await hoursDown()).toBe(72);
+    expect(await detail()).toMatchObject({
+      faults: [{ resolvedAt: '2026-03-25T12:00:00.000Z' }],
+      statusChanges: [
+        { status: 'active' },
+        { status: 'in_repair' },
+        { status: 'needs_repair' },
+      ],
+    });
+  });
+
+  it('never puts a repair before its fault', async () => {
+    const { faultOn, repairOn, hoursDown } = await outage();
+    const refusal = { status: 400, fields: { date: expect.any(String) } };
+    await expect(faultOn('2026-03-17')).rejects.toMatchObject(refusal);
+    await expect(repairOn('2026-03-13')).rejects.toMatchObject(refusal);
+    expect(await hoursDown()).toBe(48);
+  });
+
+  it('counts no hour twice when outages come to overlap', async () => {
+    const { owner, path, faultOn, hoursDown } = await outage();
+    const second = await owner.post(`${path}/faults`, { date: '2026-03-20' });
+    await owner.post(`${path}/repairs`, {
+      date: '2026-03-21',
+      description: 'Again',
+    });
+    await faultOn('2026-03-15', second.id);
+    expect(await hoursDown()).toBe(7 * 24);
+  });
+});
+
 it('stays down until the last of several faults is closed', async () => {
   const { owner, employee, path, detail } = await machine();
   const [first] = await Promise.all(

@@ -21,21 +21,27 @@ export function refuseFuture({ today }: Identity, date?: CalendarDate): void {
   }
 }
 
-/** When it was entered on the device, or noon on an earlier day if one is named. */
+/** When it was entered, if that was on the day; otherwise the day's noon. */
+export function momentOn(
+  { business, now }: Identity,
+  date: CalendarDate,
+  entered: Instant,
+): Instant {
+  const { timeZone } = business;
+  if (date === dateAt(entered, timeZone)) return entered;
+  const noon = instantAt({ date, time: '12:00' }, timeZone);
+  return noon < now ? noon : now;
+}
+
+/** On the day that it was entered on the device, unless another is named. */
 export function happened(
   identity: Identity,
   input: Queued & { date?: CalendarDate },
 ): Happened {
   refuseFuture(identity, input.date);
-  const { timeZone } = identity.business;
   const entered = madeAt(identity, input);
-  const dayEntered = dateAt(entered, timeZone);
-  const { date = dayEntered } = input;
-  const isEarlier = date < dayEntered;
-  return {
-    date,
-    at: isEarlier ? instantAt({ date, time: '12:00' }, timeZone) : entered,
-  };
+  const { date = dateAt(entered, identity.business.timeZone) } = input;
+  return { date, at: momentOn(identity, date, entered) };
 }
 
 /** History keeps the name, since employees cannot read the members table. */

@@ -11,23 +11,31 @@ import { complete } from '@coffee-cart/core/equipment';
 import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import type { PageQuery } from '../common/dto';
-import { ForbiddenError, InvalidError, NotFoundError } from '../common/errors';
+import { ForbiddenError, InvalidError } from '../common/errors';
 import { madeAt, type Scope } from '../common/scope';
 import { among } from '../database/bulk';
-import { jsonFirst, jsonList, readJson } from '../database/json';
+import { jsonFirst, readRows } from '../database/json';
 import { newestFirst } from '../database/paging';
 import { hasChanges, one } from '../database/records';
 import { photoKeysOf } from '../photos/photos.schema';
 import { vendors } from '../vendors/vendors.schema';
-import { TooLateToUndoError } from './equipment.errors';
+import { RepairBeforeFaultError, TooLateToUndoError } from './equipment.errors';
 import {
   careSchedules,
   faults,
   maintenanceLogs as logs,
 } from './equipment.schema';
-import { authorOf, happened, refuseFuture } from './happened';
-import { latestCompletion, readMachine, scheduleFields } from './machine-rows';
+import { authorOf, happened, momentOn, refuseFuture } from './happened';
+import {
+  completionOf,
+  latestEntry,
+  readMachine,
+  scheduleFields,
+  withLatestEntry,
+} from './machine-rows';
 import { logCosts } from './money.schema';
+import { statusChanges } from './status.schema';
+import { StatusService } from './status.service';
 
 const PAGE_SIZE = 100;
 
@@ -57,6 +65,8 @@ interface Turn {
 
 @Injectable()
 export class LogsService {
+  constructor(private readonly status: StatusService) {}
+
   async list(
     scope: Scope,
     equipmentId: string,
@@ -65,8 +75,7 @@ export class LogsService {
     const page = newestFirst(logs.date, logs.id, { cursor, size: PAGE_SIZE });
     const rows = await this.read(
       scope,
-      sql`where ${and(eq(logs.equipmentId, equipmentId), page.after)}
-        order by ${sql.join(page.order, sql`, `)} limit ${page.limit}`,
+      page.clauses(eq(logs.equipmentId, equipmentId)),
     );
     // No entries may also mean no such machine, which is a 404.
     if (rows.length === 0) await readMachine(scope, equipmentId);
@@ -121,6 +130,7 @@ export class LogsService {
     const before = await this.get(scope, equipmentId, id);
     refuseFuture(scope, changes.date);
     const { date = before.date, scheduleId = before.scheduleId } = changes;
+    if (date !== before.date) await this.moveRepair(scope, before, date);
     const hasMoved = date !== before.date || scheduleId !== before.scheduleId;
     const turn = hasMoved
       ? await this.turn(scope, { id, equipmentId, scheduleId, date })
@@ -144,10 +154,12 @@ export class LogsService {
 
   /** Gives how many the caller was allowed to delete. Their faults stay closed. */
   async removeMany({ tx }: Scope, ids: string[]): Promise<number> {
-    await tx
-      .update(faults)
-      .set({ repairLogId: null })
-      .where(among(faults.repairLogId, ids));
+    for (const table of [faults, statusChanges]) {
+      await tx
+        .update(table)
+        .set({ repairLogId: null })
+        .where(among(table.repairLogId, ids));
+    }
     const removed = await tx
       .delete(logs)
       .where(among(logs.id, ids))
@@ -155,14 +167,29 @@ export class LogsService {
     return removed.length;
   }
 
+  /** The faults that an entry closed, and their outage, end on its new day. */
+  private async moveRepair(
+    scope: Scope,
+    log: MaintenanceLog,
+    date: CalendarDate,
+  ): Promise<void> {
+    await this.status.hold(scope, log.equipmentId);
+    const at = momentOn(scope, date, log.createdAt);
+    const closed = await scope.tx
+      .update(faults)
+      .set({ resolvedAt: at })
+      .where(eq(faults.repairLogId, log.id))
+      .returning({ date: faults.date });
+    if (closed.some((fault) => fault.date > date))
+      throw new RepairBeforeFaultError();
+    await this.status.move(scope, 'repairLogId', log.id, at);
+  }
+
   private async read(
     { tx, isOwner }: Scope,
     clauses: SQL,
   ): Promise<MaintenanceLog[]> {
-    const rows = await readJson(
-      tx,
-      jsonList(logFields, sql`${logs} ${clauses}`),
-    );
+    const rows = await readRows(tx, logFields, sql`${logs} ${clauses}`);
     return rows.map(({ money, ...log }) =>
       isOwner ? { ...log, ...(money ?? NO_MONEY) } : log,
     );
@@ -174,16 +201,17 @@ export class LogsService {
     log: Pick<MaintenanceLog, 'id' | 'equipmentId' | 'scheduleId' | 'date'>,
   ): Promise<Turn> {
     if (log.scheduleId === null) return { earlyFor: null };
-    const schedule = await readJson(
-      tx,
-      jsonFirst(
-        { ...scheduleFields, latest: latestCompletion(ne(logs.id, log.id)) },
-        sql`${careSchedules} where ${eq(careSchedules.id, log.scheduleId)}
-          and ${eq(careSchedules.equipmentId, log.equipmentId)}`,
+    const schedule = await one(
+      readRows(
+        tx,
+        { ...scheduleFields, ...latestEntry },
+        sql`${withLatestEntry(ne(logs.id, log.id))}
+          where ${eq(careSchedules.id, log.scheduleId)}
+            and ${eq(careSchedules.equipmentId, log.equipmentId)}`,
       ),
+      'schedule',
     );
-    if (!schedule) throw new NotFoundError('schedule');
-    const { earlyFor } = complete(schedule, schedule.latest, log.date);
+    const { earlyFor } = complete(schedule, completionOf(schedule), log.date);
     return { kind: schedule.kind, title: schedule.title, earlyFor };
   }
 

@@ -1,22 +1,23 @@
 import type {
   Equipment,
-  StatusChange,
+  EquipmentFinances,
+  EquipmentRecord,
+  EquipmentStatus,
 } from '@coffee-cart/core/contracts/equipment';
 import type { CareSchedule } from '@coffee-cart/core/contracts/maintenance';
 import type { Cover, CoverTerm } from '@coffee-cart/core/contracts/warranty';
 import type { CalendarDate } from '@coffee-cart/core/dates';
 import {
-  coversEndingSoon,
   lastDayOf,
   nextDue,
-  valueOn,
-  warrantyOn,
+  type Completion,
 } from '@coffee-cart/core/equipment';
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { grouped } from '../common/grouped';
 import type { Scope } from '../common/scope';
-import { jsonFirst, jsonList, jsonOf, readJson } from '../database/json';
+import { orNull, readRows } from '../database/json';
 import { one } from '../database/records';
-import { coverKeyOf } from '../photos/photos.schema';
+import { joinedCover } from '../photos/photos.schema';
 import { covers } from './covers.schema';
 import { careSchedules, equipment, maintenanceLogs } from './equipment.schema';
 import { finances } from './money.schema';
@@ -29,75 +30,69 @@ function replyColumns<Columns extends { businessId: unknown }>({
   return columns;
 }
 
-const { id, receiptId, fromReceipt, ...financeColumns } = replyColumns(
+const { id, receiptId, fromReceipt, ...financeFields } = replyColumns(
   getTableColumns(finances),
 );
 
+export { financeFields };
 export const recordFields = replyColumns(getTableColumns(equipment));
 export const coverFields = replyColumns(getTableColumns(covers));
 
-/** The schedule's latest entry, leaving aside those that `filter` rejects. */
-export function latestCompletion(
-  filter: SQL = sql`true`,
-): SQL<{ date: CalendarDate; earlyFor: CalendarDate | null } | null> {
+export const scheduleFields = replyColumns(getTableColumns(careSchedules));
+
+/** Joins each schedule's latest entry, among those that pass `filter`. */
+export function withLatestEntry(filter?: SQL): SQL {
   const { date, earlyFor, scheduleId } = maintenanceLogs;
-  return jsonFirst(
-    { date, earlyFor },
-    sql`${maintenanceLogs} where ${scheduleId} = ${careSchedules.id} and ${filter}
-      order by ${date} desc`,
-  );
+  return sql`${careSchedules} left join lateral (
+      select ${date}, ${earlyFor} from ${maintenanceLogs}
+      where ${and(eq(scheduleId, careSchedules.id), filter)} order by ${date} desc limit 1
+    ) latest on true`;
 }
 
-export const scheduleFields = {
-  ...replyColumns(getTableColumns(careSchedules)),
-  latest: latestCompletion(),
+export const latestEntry = {
+  lastDone: sql<CalendarDate | null>`latest.date`,
+  earlyFor: sql<CalendarDate | null>`latest.early_for`,
 };
 
-const { status, at, reason } = statusChanges;
+export function completionOf({
+  lastDone,
+  earlyFor,
+}: Record<keyof typeof latestEntry, CalendarDate | null>): Completion | null {
+  return lastDone === null ? null : { date: lastDone, earlyFor };
+}
 
-export const latestChange = jsonFirst(
-  { status, at, reason },
-  sql`${statusChanges} where ${statusChanges.equipmentId} = ${equipment.id} order by ${at} desc`,
-);
+/** Makes the columns of `statusChanges` those of each machine's latest. */
+export const withLatestChange = sql`${equipment} left join (
+    select distinct on (equipment_id) * from ${statusChanges} order by equipment_id, at desc
+  ) ${statusChanges} on ${statusChanges.equipmentId} = ${equipment.id}`;
 
-export const itsCovers = sql`${covers} where ${covers.equipmentId} = ${equipment.id}`;
-const itsSchedules = sql`${careSchedules} where ${careSchedules.equipmentId} = ${equipment.id}`;
-
-const { kind, startDate, endDate, lengthMonths, isMain } = covers;
-const { title, every, period, mode, firstDue, latest } = scheduleFields;
-
-// Of covers and schedules, only what a machine's state is worked out from.
-const equipmentFields = {
-  record: jsonOf({ ...recordFields, photoKey: coverKeyOf(equipment.id) }),
-  money: jsonOf(financeColumns),
-  change: latestChange,
-  terms: jsonList(
-    { kind, startDate, endDate, lengthMonths, isMain },
-    itsCovers,
-  ),
-  care: jsonList(
-    { title, every, period, mode, firstDue, latest },
-    itsSchedules,
-  ),
+export const statusFields = {
+  status: sql<EquipmentStatus>`coalesce(${statusChanges.status}, 'active')`,
+  statusSince: orNull(statusChanges.at),
 };
+
+export const withFinances = sql`left join ${finances} on ${finances.id} = ${equipment.id}`;
+
+const cover = joinedCover('equipment');
 
 const machineFields = {
-  id: equipment.id,
-  name: equipment.name,
-  purchaseDate: equipment.purchaseDate,
-  change: latestChange,
-  covers: jsonList(coverFields, itsCovers),
-  schedules: jsonList(scheduleFields, itsSchedules),
+  ...recordFields,
+  ...statusFields,
+  // All null for an employee, by the row policy.
+  ...financeFields,
+  statusReason: orNull(statusChanges.reason),
+  photoKey: cover.key,
 };
 
 const byName = sql`order by lower(${equipment.name}), ${equipment.id}`;
 
-/** A machine's covers and care in full. */
-export interface Machine extends Pick<
-  Equipment,
-  'id' | 'name' | 'purchaseDate'
-> {
-  change: Pick<StatusChange, 'status' | 'at' | 'reason'> | null;
+/** A machine as it is kept, with its covers and its care. */
+export interface Machine
+  extends
+    EquipmentRecord,
+    EquipmentFinances,
+    Pick<Equipment, 'id' | 'status' | 'statusSince' | 'photoKey'> {
+  statusReason: string | null;
   covers: Cover[];
   /** Soonest first. */
   schedules: CareSchedule[];
@@ -118,88 +113,68 @@ export function earliestFirst<T>(
   return rows.sort((a, b) => Number(key(a) > key(b)) - Number(key(a) < key(b)));
 }
 
-/** One query however many machines there are. `clauses` follow its `from`. */
-export async function readEquipment(
-  { tx, business, today, isOwner }: Scope,
-  clauses = byName,
-  asOf = today,
-): Promise<Equipment[]> {
-  const from = sql`${equipment} left join ${finances} on ${finances.id} = ${equipment.id}`;
-  const rows = await readJson(
-    tx,
-    jsonList(equipmentFields, sql`${from} ${clauses}`),
-  );
-  // Assigning to the parsed rows is several times faster than spreading them.
-  return rows.map(({ record, money, change, terms, care }) => {
-    const status = change?.status ?? 'active';
-    const spans = terms.map((term) => withLastDay(term, record));
-    const tasks = care.map((each) => ({
-      title: each.title,
-      nextDue: nextDue(each, each.latest),
-    }));
-    const [first = null] = earliestFirst(tasks, (task) => task.nextDue);
-    const [ending] = earliestFirst(
-      coversEndingSoon(spans, asOf, business.expiryWarnDays),
-      (span) => span.lastDay,
-    );
-    const inService = status !== 'retired';
-    const machine = Object.assign(
-      record,
-      {
-        status,
-        statusSince: change?.at ?? null,
-        warrantyEnd: spans.find((span) => span.isMain)?.lastDay ?? null,
-        endingCover:
-          inService && ending
-            ? { kind: ending.kind, lastDay: ending.lastDay }
-            : null,
-        nextCare: inService ? first : null,
-      },
-      warrantyOn(spans, asOf, business.expiryWarnDays),
-    );
-    if (!isOwner) return machine;
-    const priced = Object.assign(machine, money);
-    return Object.assign(priced, valueOn(priced, asOf));
-  });
+function toSchedule(
+  row: Omit<CareSchedule, 'nextDue'> & Pick<Completion, 'earlyFor'>,
+): CareSchedule {
+  return {
+    id: row.id,
+    equipmentId: row.equipmentId,
+    title: row.title,
+    kind: row.kind,
+    instructions: row.instructions,
+    every: row.every,
+    period: row.period,
+    mode: row.mode,
+    firstDue: row.firstDue,
+    lastDone: row.lastDone,
+    nextDue: nextDue(row, completionOf(row)),
+  };
 }
 
+/** Three queries however many machines there are. `clauses` follow a `from`. */
 export async function readMachines(
   { tx }: Scope,
   clauses = byName,
 ): Promise<Machine[]> {
-  const rows = await readJson(
+  const records = await readRows(
     tx,
-    jsonList(machineFields, sql`${equipment} ${clauses}`),
+    machineFields,
+    sql`${withLatestChange} ${cover.join} ${withFinances} ${clauses}`,
   );
-  return rows.map((row) => {
-    const isRetired = row.change?.status === 'retired';
-    const dated = row.covers.map((cover) => withLastDay(cover, row));
-    const care = row.schedules.map(({ latest, ...schedule }) =>
-      Object.assign(schedule, {
-        lastDone: latest?.date ?? null,
-        nextDue: isRetired ? null : nextDue(schedule, latest),
-      }),
+  const chosen = sql`in (select ${equipment.id} from ${equipment} ${clauses})`;
+  const terms = grouped(
+    await readRows(
+      tx,
+      coverFields,
+      sql`${covers} where ${covers.equipmentId} ${chosen}`,
+    ),
+    (row) => [row.equipmentId, row],
+  );
+  const care = grouped(
+    await readRows(
+      tx,
+      { ...scheduleFields, ...latestEntry },
+      sql`${withLatestEntry()} where ${careSchedules.equipmentId} ${chosen}`,
+    ),
+    (row) => [row.equipmentId, toSchedule(row)],
+  );
+  return records.map((record) => {
+    const dated = (terms.get(record.id) ?? []).map((term) =>
+      withLastDay(term, record),
     );
-    return {
-      ...row,
-      covers: earliestFirst(dated, (cover) => cover.lastDay),
-      schedules: earliestFirst(care, (schedule) => schedule.nextDue),
-    };
+    const schedules = care.get(record.id) ?? [];
+    if (record.status === 'retired')
+      for (const each of schedules) each.nextDue = null;
+    return Object.assign(record, {
+      covers: earliestFirst(dated, ({ lastDay }) => lastDay),
+      schedules: earliestFirst(schedules, (each) => each.nextDue),
+    });
   });
 }
 
-export const only = (id: string): SQL => sql`where ${eq(equipment.id, id)}`;
-
 export function readMachine(scope: Scope, id: string): Promise<Machine> {
-  return one(readMachines(scope, only(id)), 'machine');
-}
-
-/** A record that a route names, or a 404. */
-export function named<T extends { id: string }>(
-  records: T[],
-  id: string,
-  what: string,
-): Promise<T> {
-  const found = records.filter((record) => record.id === id);
-  return one(Promise.resolve(found), what);
+  return one(
+    readMachines(scope, sql`where ${eq(equipment.id, id)}`),
+    'machine',
+  );
 }

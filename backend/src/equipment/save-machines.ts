@@ -14,7 +14,7 @@ import { jsonFirst, jsonList, readJson } from '../database/json';
 import { checkTerm, endIn } from './cover-term';
 import { covers } from './covers.schema';
 import { equipment } from './equipment.schema';
-import { coverFields, itsCovers, recordFields } from './machine-rows';
+import { coverFields, recordFields } from './machine-rows';
 import { finances } from './money.schema';
 
 export type MachineChanges = UpdateEquipment & { id: string };
@@ -75,7 +75,10 @@ export async function holdMachines(
       moneyFields,
       sql`${finances} where ${finances.id} = ${equipment.id}`,
     ),
-    covers: jsonList(coverFields, itsCovers),
+    covers: jsonList(
+      coverFields,
+      sql`${covers} where ${covers.equipmentId} = ${equipment.id}`,
+    ),
   };
   const rows = await readJson(
     tx,

@@ -12,6 +12,7 @@ import {
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
+import { onePage } from '../database/paging';
 import {
   AddStarterSchedulesDto,
   CreateScheduleDto,
@@ -29,10 +30,7 @@ export class SchedulesController {
     @As() caller: Caller,
     @IdParam() id: string,
   ): Promise<Page<CareSchedule>> {
-    return caller.read(async (scope) => ({
-      items: await this.schedules.list(scope, id),
-      next: null,
-    }));
+    return onePage(caller.read((scope) => this.schedules.list(scope, id)));
   }
 
   @Get(':scheduleId')
@@ -62,10 +60,11 @@ export class SchedulesController {
     @IdParam() id: string,
     @Body() input: AddStarterSchedulesDto,
   ): Promise<Page<CareSchedule>> {
-    return caller.write(async (scope) => ({
-      items: await this.schedules.addStarter(scope, id, input.starter),
-      next: null,
-    }));
+    return onePage(
+      caller.write((scope) =>
+        this.schedules.addStarter(scope, id, input.starter),
+      ),
+    );
   }
 
   @Patch(':scheduleId')

@@ -11,9 +11,9 @@ import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import type { Scope } from '../common/scope';
 import { insertRows } from '../database/bulk';
-import { hasChanges } from '../database/records';
+import { hasChanges, named } from '../database/records';
 import { careSchedules, maintenanceLogs } from './equipment.schema';
-import { named, readMachine } from './machine-rows';
+import { readMachine } from './machine-rows';
 
 const TIMING = ['every', 'period', 'mode', 'firstDue'] as const;
 

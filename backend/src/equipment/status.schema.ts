@@ -5,7 +5,12 @@ import { instant } from '../database/columns';
 import { isOwner, policies } from '../database/policies';
 import { belongsTo, recordColumns, recordKey } from '../database/tables';
 import { members } from '../members/members.schema';
-import { byCaller, equipment, faults } from './equipment.schema';
+import {
+  byCaller,
+  equipment,
+  faults,
+  maintenanceLogs,
+} from './equipment.schema';
 
 export const equipmentStatus = pgEnum('equipment_status', EQUIPMENT_STATUSES);
 
@@ -21,6 +26,8 @@ export const statusChanges = pgTable(
     at: instant().notNull(),
     reason: text().notNull(),
     faultId: uuid(),
+    /** The repair that ended an outage. */
+    repairLogId: uuid(),
     memberId: uuid().notNull(),
     authorName: text().notNull(),
   },
@@ -28,12 +35,15 @@ export const statusChanges = pgTable(
     recordKey(table),
     unique().on(table.businessId, table.equipmentId, table.at),
     unique().on(table.businessId, table.faultId),
+    unique().on(table.businessId, table.repairLogId),
     belongsTo(table, table.equipmentId, equipment).onDelete('cascade'),
     belongsTo(table, table.faultId, faults),
+    belongsTo(table, table.repairLogId, maintenanceLogs),
     belongsTo(table, table.memberId, members),
     ...policies({
       read: 'staff',
       write: 'nobody',
+      update: 'owners',
       insert: sql`${isOwner} or (${reportsOwnFault})`,
     }),
   ],

@@ -1,4 +1,5 @@
 import type {
+  Equipment,
   EquipmentStatus,
   StatusChange,
 } from '@coffee-cart/core/contracts/equipment';
@@ -10,10 +11,12 @@ import { NotFoundError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { among, insertRows } from '../database/bulk';
 import { lock } from '../database/database';
-import { jsonList, readJson } from '../database/json';
+import { readRows } from '../database/json';
+import { updateRecord } from '../database/records';
 import { equipment, faults } from './equipment.schema';
 import { authorOf } from './happened';
-import { latestChange } from './machine-rows';
+import { statusFields, withLatestChange } from './machine-rows';
+import { retimed } from './retime';
 import { statusChanges } from './status.schema';
 
 export interface NewStatus {
@@ -22,16 +25,14 @@ export interface NewStatus {
   reason?: string;
   at?: Instant;
   faultId?: string;
+  repairLogId?: string;
 }
 
-interface Current {
-  status: EquipmentStatus;
-  at?: Instant;
-}
+type Current = Pick<Equipment, 'status' | 'statusSince'>;
 
 /** A change that arrives late still follows the last one, and so takes effect. */
-function following(last: Instant | undefined, wanted: Instant): Instant {
-  return last === undefined || wanted > last
+function following(last: Instant | null, wanted: Instant): Instant {
+  return last === null || wanted > last
     ? wanted
     : new Date(Date.parse(last) + 1).toISOString();
 }
@@ -65,8 +66,8 @@ export class StatusService {
       const current = held.get(id);
       if (!current) throw new NotFoundError('machine');
       if (current.status === change.status) return [];
-      const at = following(current.at, change.at ?? scope.now);
-      held.set(id, { status: change.status, at });
+      const at = following(current.statusSince, change.at ?? scope.now);
+      held.set(id, { status: change.status, statusSince: at });
       return { ...change, ...authorOf(scope), equipmentId: id, reason, at };
     });
     await insertRows(scope.tx, statusChanges, rows);
@@ -78,6 +79,25 @@ export class StatusService {
       .update(faults)
       .set({ resolvedAt: scope.now })
       .where(and(among(faults.equipmentId, ids), isNull(faults.resolvedAt)));
+  }
+
+  /** Moves the change that a fault or a repair made, and so the downtime. */
+  async move(
+    scope: Scope,
+    cause: 'faultId' | 'repairLogId',
+    causeId: string,
+    at: Instant,
+  ): Promise<void> {
+    const { tx } = scope;
+    const [made] = await tx
+      .select()
+      .from(statusChanges)
+      .where(eq(statusChanges[cause], causeId));
+    if (!made) return;
+    const history = (await this.history(scope, made.equipmentId)).reverse();
+    for (const { id, ...time } of retimed(history, made.id, at)) {
+      await updateRecord(tx, statusChanges, id, time);
+    }
   }
 
   async restore(scope: Scope, id: string): Promise<void> {
@@ -92,15 +112,11 @@ export class StatusService {
     ids: string[],
   ): Promise<Map<string, Current>> {
     await lock(tx, `equipment status ${business.id}`);
-    const rows = await readJson(
+    const rows = await readRows(
       tx,
-      jsonList(
-        { id: equipment.id, change: latestChange },
-        sql`${equipment} where ${among(equipment.id, ids)}`,
-      ),
+      { id: equipment.id, ...statusFields },
+      sql`${withLatestChange} where ${among(equipment.id, ids)}`,
     );
-    return new Map(
-      rows.map(({ id, change }) => [id, change ?? { status: 'active' }]),
-    );
+    return new Map(rows.map((row) => [row.id, row]));
   }
 }

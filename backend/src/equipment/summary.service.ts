@@ -10,7 +10,7 @@ import { earliestFirst, readMachines, type Machine } from './machine-rows';
 
 async function inService(scope: Scope): Promise<Machine[]> {
   const machines = await readMachines(scope);
-  return machines.filter(({ change }) => change?.status !== 'retired');
+  return machines.filter(({ status }) => status !== 'retired');
 }
 
 function ahead(machines: Machine[], { today }: Scope): EquipmentUpcoming {
@@ -55,16 +55,17 @@ export class EquipmentSummaryService {
     const { tasks, coverEndings } = ahead(machines, scope);
     return {
       count: machines.length,
-      down: machines.flatMap(({ id, name, change }) =>
-        change && isDown(change.status)
-          ? {
-              id,
-              name,
-              status: change.status,
-              since: change.at,
-              reason: change.reason,
-            }
-          : [],
+      down: machines.flatMap(
+        ({ id, name, status, statusSince, statusReason }) =>
+          statusSince && isDown(status)
+            ? {
+                id,
+                name,
+                status,
+                since: statusSince,
+                reason: statusReason ?? '',
+              }
+            : [],
       ),
       careDue: tasks.filter(({ nextDue }) => nextDue <= today),
       coversEnding: coverEndings.filter(

@@ -14,6 +14,7 @@ import {
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
+import { onePage } from '../database/paging';
 import {
   CreateEventDto,
   EventsQuery,
@@ -75,13 +76,12 @@ export class EventsController {
 
   @Get('staff-availability')
   @For('owners', 'Say who can work between two times, and why others cannot')
-  async whoIsFree(
+  whoIsFree(
     @As() caller: Caller,
     @Query() query: StaffAvailabilityDto,
   ): Promise<Page<StaffAvailability>> {
-    const items = await caller.read((scope) =>
-      this.staffing.whoIsFree(scope, query),
+    return onePage(
+      caller.read((scope) => this.staffing.whoIsFree(scope, query)),
     );
-    return { items, next: null };
   }
 }

@@ -2,40 +2,26 @@ import type { Page } from '@coffee-cart/core/contracts/common';
 import type {
   CartEvent,
   CreateEvent,
-  EventStaff,
   EventsSummary,
   Pin,
   UpdateEvent,
 } from '@coffee-cart/core/contracts/events';
 import { endsAfterStart } from '@coffee-cart/core/scheduling';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
+import { eq, getTableColumns, gt, lte, sql, type SQL } from 'drizzle-orm';
 import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { lock } from '../database/database';
-import { jsonList, readJson } from '../database/json';
+import { readRows } from '../database/json';
 import { newestFirst, oldestFirst } from '../database/paging';
-import { one } from '../database/records';
+import { deleteRecord, one } from '../database/records';
 import { Geocoder } from '../geocoding/geocoder';
 import type { EventsQuery } from './dto/event.dto';
 import { BackwardsEventError } from './events.errors';
 import { events } from './events.schema';
 import { StaffingService } from './staffing.service';
 
-const { businessId, ...staffColumns } = getTableColumns(events);
-
-const ownerColumns = {
-  ...staffColumns,
-  staff: sql<EventStaff[]>`(
-    select coalesce(json_agg(
-      json_build_object('id', m.id, 'name', m.name, 'status', m.status)
-      order by lower(m.name)), '[]')
-    from event_assignments a join members m on m.id = a.member_id
-    where a.event_id = events.id)`,
-};
-
-const columnsFor = ({ isOwner }: Scope): typeof staffColumns =>
-  isOwner ? ownerColumns : staffColumns;
+const { businessId, ...columns } = getTableColumns(events);
 
 const NO_PIN = {
   lat: null,
@@ -59,23 +45,15 @@ export class EventsService {
       upcoming: gt(events.end, scope.now),
       past: lte(events.end, scope.now),
     };
-    const shown = and(query.period && periods[query.period], page.after);
-    const rows = await readJson(
-      scope.tx,
-      jsonList(
-        columnsFor(scope),
-        sql`${events} where ${shown ?? sql`true`}
-            order by ${sql.join(page.order, sql`, `)} limit ${page.limit}`,
-      ),
+    const rows = await this.read(
+      scope,
+      page.clauses(query.period && periods[query.period]),
     );
     return page.of(rows, (event) => event.start);
   }
 
   get(scope: Scope, id: string): Promise<CartEvent> {
-    return one(
-      scope.tx.select(columnsFor(scope)).from(events).where(eq(events.id, id)),
-      'event',
-    );
+    return one(this.read(scope, sql`where ${eq(events.id, id)}`), 'event');
   }
 
   async summary({ tx, now }: Scope): Promise<EventsSummary> {
@@ -168,9 +146,19 @@ export class EventsService {
 
   async remove(scope: Scope, id: string): Promise<void> {
     await this.takeTurn(scope);
-    await one(
-      scope.tx.delete(events).where(eq(events.id, id)).returning(),
-      'event',
+    await deleteRecord(scope.tx, events, id, 'event');
+  }
+
+  /** Only owners learn who else is on an event. */
+  private async read(scope: Scope, clauses: SQL): Promise<CartEvent[]> {
+    const rows = await readRows(scope.tx, columns, sql`${events} ${clauses}`);
+    if (!scope.isOwner) return rows;
+    const staff = await this.staffing.of(
+      scope,
+      rows.map(({ id }) => id),
+    );
+    return rows.map((row) =>
+      Object.assign(row, { staff: staff.get(row.id) ?? [] }),
     );
   }
 

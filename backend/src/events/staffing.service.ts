@@ -3,16 +3,21 @@ import type {
   StaffAvailabilityQuery,
   TimeSpan,
 } from '@coffee-cart/core/contracts/availability';
+import type { EventStaff } from '@coffee-cart/core/contracts/events';
 import {
   describeObstacle,
   endsAfterStart,
   findObstacle,
 } from '@coffee-cart/core/scheduling';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, lt, ne, notInArray } from 'drizzle-orm';
+import { and, eq, gt, lt, ne, notInArray, sql } from 'drizzle-orm';
 import { NotFoundError } from '../common/errors';
+import { grouped } from '../common/grouped';
 import type { Scope } from '../common/scope';
+import { among } from '../database/bulk';
+import { readRows } from '../database/json';
 import { AvailabilityService } from '../members/availability.service';
+import { members } from '../members/members.schema';
 import { BackwardsEventError, StaffUnavailableError } from './events.errors';
 import { eventAssignments, events } from './events.schema';
 
@@ -27,6 +32,22 @@ interface Staffing {
 @Injectable()
 export class StaffingService {
   constructor(private readonly availability: AvailabilityService) {}
+
+  /** Each event's staff, by name. */
+  async of(
+    { tx }: Scope,
+    eventIds: string[],
+  ): Promise<Map<string, EventStaff[]>> {
+    const { eventId, memberId } = eventAssignments;
+    const { id, name, status } = members;
+    const rows = await readRows(
+      tx,
+      { eventId, id, name, status },
+      sql`${eventAssignments} join ${members} on ${id} = ${memberId}
+        where ${among(eventId, eventIds)} order by lower(${name})`,
+    );
+    return grouped(rows, ({ eventId, ...member }) => [eventId, member]);
+  }
 
   async whoIsFree(
     scope: Scope,

@@ -5,11 +5,12 @@ import type {
   UpdateGoal,
 } from '@coffee-cart/core/contracts/goals';
 import { Injectable } from '@nestjs/common';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { PageQuery } from '../common/dto';
 import type { Scope } from '../common/scope';
+import { readRows } from '../database/json';
 import { alphabetically } from '../database/paging';
-import { hasChanges, one } from '../database/records';
+import { deleteRecord, one, updateRecord } from '../database/records';
 import { goals } from './goals.schema';
 
 const { businessId, ...columns } = getTableColumns(goals);
@@ -18,12 +19,7 @@ const { businessId, ...columns } = getTableColumns(goals);
 export class GoalsService {
   async list({ tx }: Scope, query: PageQuery): Promise<Page<Goal>> {
     const page = alphabetically(goals.title, goals.id, query);
-    const rows = await tx
-      .select(columns)
-      .from(goals)
-      .where(page.after)
-      .orderBy(...page.order)
-      .limit(page.limit);
+    const rows = await readRows(tx, columns, sql`${goals} ${page.clauses()}`);
     return page.of(rows, (goal) => goal.title);
   }
 
@@ -36,13 +32,11 @@ export class GoalsService {
   }
 
   async update(scope: Scope, id: string, changes: UpdateGoal): Promise<Goal> {
-    if (hasChanges(changes)) {
-      await scope.tx.update(goals).set(changes).where(eq(goals.id, id));
-    }
+    await updateRecord(scope.tx, goals, id, changes);
     return this.get(scope, id);
   }
 
   async remove({ tx }: Scope, id: string): Promise<void> {
-    await one(tx.delete(goals).where(eq(goals.id, id)).returning(), 'goal');
+    await deleteRecord(tx, goals, id, 'goal');
   }
 }

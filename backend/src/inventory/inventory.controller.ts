@@ -17,6 +17,7 @@ import {
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam, PageQuery } from '../common/dto';
+import { onePage } from '../database/paging';
 import {
   AddItemPriceDto,
   AdjustStockDto,
@@ -111,12 +112,11 @@ export class InventoryController {
 
   @Get(':id/prices')
   @For('owners', "List an item's prices, the current one first")
-  async priceHistory(
+  priceHistory(
     @As() caller: Caller,
     @IdParam() id: string,
   ): Promise<Page<ItemPrice>> {
-    const items = await caller.read((scope) => this.prices.history(scope, id));
-    return { items, next: null };
+    return onePage(caller.read((scope) => this.prices.history(scope, id)));
   }
 
   @Post(':id/prices')

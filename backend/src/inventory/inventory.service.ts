@@ -59,11 +59,7 @@ export class InventoryService {
 
   async list(scope: Scope, query: PageQuery): Promise<Page<InventoryItem>> {
     const page = alphabetically(inventoryItems.name, inventoryItems.id, query);
-    const items = await readItems(
-      scope,
-      sql`where ${page.after ?? sql`true`}
-          order by ${sql.join(page.order, sql`, `)} limit ${page.limit}`,
-    );
+    const items = await readItems(scope, page.clauses());
     return page.of(items, (item) => item.name);
   }
 

@@ -7,8 +7,8 @@ import { sql, type SQL } from 'drizzle-orm';
 import { NotFoundError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { among } from '../database/bulk';
-import { jsonList, jsonOf, readJson } from '../database/json';
-import { coverKeyOf } from '../photos/photos.schema';
+import { jsonList, jsonOf, readJson, readRows } from '../database/json';
+import { joinedCover } from '../photos/photos.schema';
 import {
   inventoryItems as items,
   itemCosts as costs,
@@ -19,6 +19,7 @@ const LOW_ITEMS_NAMED = 5;
 
 const { id, name, unit } = items;
 const { quantity } = levels;
+const cover = joinedCover('inventory');
 
 const INGREDIENT = {
   id,
@@ -36,7 +37,7 @@ const ITEM = {
   quantity,
   reorderLevel: items.reorderLevel,
   adjustStep: items.adjustStep,
-  photoKey: coverKeyOf(id),
+  photoKey: cover.key,
   updatedAt: levels.updatedAt,
 };
 
@@ -57,7 +58,7 @@ export function readItems(
   filter: SQL,
   writes?: SQL,
 ): Promise<InventoryItem[]> {
-  const from = sql`${items} ${WITH_LEVELS}`;
+  const from = sql`${items} ${WITH_LEVELS} ${cover.join}`;
   const list = isOwner
     ? jsonList({ ...ITEM, ...COST }, sql`${from} ${WITH_COSTS} ${filter}`)
     : jsonList(ITEM, sql`${from} ${filter}`);
@@ -78,13 +79,13 @@ export function readIngredients(
   { tx, isOwner }: Scope,
   filter?: SQL,
 ): Promise<Ingredient[]> {
-  const list = isOwner
-    ? jsonList(
+  return isOwner
+    ? readRows(
+        tx,
         { ...INGREDIENT, pack: costs.pack },
         sql`${items} ${WITH_COSTS} ${filter}`,
       )
-    : jsonList(INGREDIENT, sql`${items} ${filter}`);
-  return readJson<Ingredient[]>(tx, list);
+    : readRows(tx, INGREDIENT, sql`${items} ${filter}`);
 }
 
 export function readSummary({ tx }: Scope): Promise<StockSummary> {

@@ -6,11 +6,12 @@ import type {
   UpdateNote,
 } from '@coffee-cart/core/contracts/notes';
 import { Injectable } from '@nestjs/common';
-import { desc, eq, getTableColumns } from 'drizzle-orm';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { PageQuery } from '../common/dto';
 import type { Scope } from '../common/scope';
+import { readRows } from '../database/json';
 import { newestFirst } from '../database/paging';
-import { hasChanges, one } from '../database/records';
+import { deleteRecord, one, updateRecord } from '../database/records';
 import { notes } from './notes.schema';
 
 const { businessId, ...columns } = getTableColumns(notes);
@@ -19,12 +20,7 @@ const { businessId, ...columns } = getTableColumns(notes);
 export class NotesService {
   async list({ tx }: Scope, query: PageQuery): Promise<Page<Note>> {
     const page = newestFirst(notes.createdAt, notes.id, query);
-    const rows = await tx
-      .select(columns)
-      .from(notes)
-      .where(page.after)
-      .orderBy(...page.order)
-      .limit(page.limit);
+    const rows = await readRows(tx, columns, sql`${notes} ${page.clauses()}`);
     return page.of(rows, (note) => note.createdAt);
   }
 
@@ -53,13 +49,11 @@ export class NotesService {
   }
 
   async update(scope: Scope, id: string, changes: UpdateNote): Promise<Note> {
-    if (hasChanges(changes)) {
-      await scope.tx.update(notes).set(changes).where(eq(notes.id, id));
-    }
+    await updateRecord(scope.tx, notes, id, changes);
     return this.get(scope, id);
   }
 
   async remove({ tx }: Scope, id: string): Promise<void> {
-    await one(tx.delete(notes).where(eq(notes.id, id)).returning(), 'note');
+    await deleteRecord(tx, notes, id, 'note');
   }
 }

@@ -17,6 +17,7 @@ import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
 import { AcceptsFile, TheFile } from '../common/upload';
+import { onePage } from '../database/paging';
 import {
   OrderPhotosDto,
   PhotoOwnerDto,
@@ -31,12 +32,11 @@ export class PhotosController {
 
   @Get()
   @For('staff', "List a record's photos, the cover first")
-  async list(
+  list(
     @As() caller: Caller,
     @Query() owner: PhotoOwnerDto,
   ): Promise<Page<Photo>> {
-    const items = await caller.read((scope) => this.photos.list(scope, owner));
-    return { items, next: null };
+    return onePage(caller.read((scope) => this.photos.list(scope, owner)));
   }
 
   @Post()
@@ -52,14 +52,11 @@ export class PhotosController {
 
   @Put('order')
   @For('owners', "Put a record's photos in order")
-  async reorder(
+  reorder(
     @As() caller: Caller,
     @Body() order: OrderPhotosDto,
   ): Promise<Page<Photo>> {
-    const items = await caller.write((scope) =>
-      this.photos.reorder(scope, order),
-    );
-    return { items, next: null };
+    return onePage(caller.write((scope) => this.photos.reorder(scope, order)));
   }
 
   // A browser may keep it, but shows it again only to the same session.

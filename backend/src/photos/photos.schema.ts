@@ -2,7 +2,7 @@ import {
   PHOTO_OWNER_TYPES,
   type PhotoOwnerType,
 } from '@coffee-cart/core/contracts/photos';
-import { getTableName, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -36,19 +36,11 @@ export const OWNER_TABLES = {
 const idWhen = (type: PhotoOwnerType): SQL =>
   sql.raw(`case when owner_type = '${type}' then owner_id end`);
 
-/** The record's own policies decide which rows this subquery can see. */
-function onRecord(
-  types: readonly PhotoOwnerType[],
-  condition = sql`true`,
-): SQL {
-  const cases = types.map((type) => {
-    const table = sql.raw(getTableName(OWNER_TABLES[type]));
-    return sql`when ${sql.raw(`'${type}'`)} then exists (select from ${table} record where record.id = owner_id and ${condition})`;
-  });
-  return sql`case owner_type ${sql.join(cases, sql` `)} else false end`;
-}
+// Staff read every row of these four tables.
+const onStaffRecord = sql`owner_type in ('equipment', 'inventory', 'maintenance', 'fault')`;
 
 const byCaller = sql`record.member_id = ${currentMemberId}`;
+const onOwnEntry = sql`exists (select from maintenance_logs record where record.id = maintenance_id and ${byCaller}) or exists (select from faults record where record.id = fault_id and ${byCaller})`;
 
 export const photos = pgTable(
   'photos',
@@ -57,6 +49,7 @@ export const photos = pgTable(
     ownerType: photoOwnerType().notNull(),
     ownerId: uuid().notNull(),
     storageKey: uuid().notNull().unique(),
+    /** From 0, with no gaps, so the cover is always number 0. */
     sortOrder: integer().notNull(),
     // Derived, so that each kind of record has a real foreign key.
     equipmentId: uuid().generatedAlwaysAs(idWhen('equipment')),
@@ -75,8 +68,8 @@ export const photos = pgTable(
       ),
     ),
     ...policies({
-      read: sql`${isOwner} or ${onRecord(PHOTO_OWNER_TYPES)}`,
-      write: sql`${isOwner} or ${onRecord(['maintenance', 'fault'], byCaller)}`,
+      read: sql`${isOwner} or ${onStaffRecord}`,
+      write: sql`${isOwner} or ${onOwnEntry}`,
     }),
   ],
 );
@@ -85,6 +78,19 @@ export const photos = pgTable(
 export function coverKeyOf(ownerId: AnyPgColumn): SQL<string | null> {
   // Nested, because Drizzle drops table names from a top-level selection.
   return sql`(${sql`select storage_key from photos where owner_id = ${ownerId} order by sort_order limit 1`})`;
+}
+
+/** The same as a join, which is far quicker in a long list. */
+export function joinedCover(type: PhotoOwnerType): {
+  key: SQL<string | null>;
+  join: SQL;
+} {
+  return {
+    key: sql`cover.storage_key`,
+    join: sql`left join (
+      select owner_id, storage_key from photos where owner_type = ${sql.raw(`'${type}'`)} and sort_order = 0
+    ) cover on cover.owner_id = ${OWNER_TABLES[type].id}`,
+  };
 }
 
 /** For a select list: the keys of all of a record's photos, in order. */

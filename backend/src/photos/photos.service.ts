@@ -61,22 +61,32 @@ export class PhotosService {
       ...order.storageKeys.filter((key) => current.includes(key)),
       ...current,
     ]);
-    for (const [position, key] of [...keys].entries()) {
-      await scope.tx
-        .update(photos)
-        .set({ sortOrder: position })
-        .where(eq(storageKey, key));
-    }
+    await this.number(scope, [...keys]);
     return this.list(scope, order);
   }
 
   async remove(scope: Scope, key: string): Promise<void> {
-    await this.get(scope, key);
+    const photo = await this.get(scope, key);
+    await lock(scope.tx, `photos of ${photo.ownerId}`);
     const removed = await scope.tx
       .delete(photos)
       .where(eq(storageKey, key))
       .returning({ id });
     if (removed.length === 0) throw new ForbiddenError();
+    const left = await this.list(scope, photo);
+    await this.number(
+      scope,
+      left.map((each) => each.storageKey),
+    );
+  }
+
+  private async number({ tx }: Scope, keys: string[]): Promise<void> {
+    for (const [position, key] of keys.entries()) {
+      await tx
+        .update(photos)
+        .set({ sortOrder: position })
+        .where(eq(storageKey, key));
+    }
   }
 
   private get({ tx }: Scope, key: string): Promise<Photo> {
@@ -95,11 +105,10 @@ export class PhotosService {
     const earlier = await this.list(scope, owner);
     if (earlier.length >= LIMITS.photosPerRecord)
       throw new TooManyPhotosError();
-    const position = (earlier.at(-1)?.sortOrder ?? -1) + 1;
     return one(
       scope.tx
         .insert(photos)
-        .values({ ...owner, storageKey: key, sortOrder: position })
+        .values({ ...owner, storageKey: key, sortOrder: earlier.length })
         .returning(columns),
       'photo',
     );

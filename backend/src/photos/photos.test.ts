@@ -72,7 +72,7 @@ it('holds ten a record, even when uploads race, and counts a repeat once', async
   );
 });
 
-it('reorders', async () => {
+it('reorders, and the first is always the cover', async () => {
   const { owner, record, small } = await cartWithItem();
   const keys: string[] = [];
   for (let count = 0; count < 3; count++)
@@ -87,6 +87,12 @@ it('reorders', async () => {
     keys[0],
     keys[1],
   ]);
+
+  const cover = async () =>
+    (await owner.get<any>(`/inventory/${record.ownerId}`)).photoKey;
+  expect(await cover()).toBe(keys[2]);
+  await owner.delete(`/photos/${keys[2]}`);
+  expect(await cover()).toBe(keys[0]);
 });
 
 it('shows a photo only to those who may read its record', async () => {

@@ -23,7 +23,7 @@ import { PricesService } from '../inventory/prices.service';
 import { linesOfDrinks, RecipeBookService } from './recipe-book.service';
 import { UnknownSourceError } from './recipes.errors';
 import { menuItems } from './recipes.schema';
-import { readDrinks } from './stored-drinks';
+import { drinksWithIds, readDrinks } from './stored-drinks';
 
 /** What ingredient prices do to the menu. */
 @Injectable()
@@ -81,7 +81,7 @@ export class MenuCostsService {
   }
 
   async history(scope: Scope, id: string): Promise<CostPoint[]> {
-    const drink = await one(readDrinks(scope.tx, [id]), 'drink');
+    const drink = await one(readDrinks(scope.tx, drinksWithIds([id])), 'drink');
     const lines = linesOfDrinks([drink]);
     const pantry = await this.book.pantry(scope, lines);
     const prices = await this.prices.pricesOf(scope, [

@@ -17,6 +17,7 @@ import {
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
+import { onePage } from '../database/paging';
 import {
   CreateMenuItemDto,
   RecipesQuery,
@@ -76,22 +77,20 @@ export class MenuItemsController {
 
   @Get(':id/cost-history')
   @For('owners', "Cost today's recipe at past prices")
-  async history(
+  history(
     @As() caller: Caller,
     @IdParam() id: string,
   ): Promise<Page<CostPoint>> {
-    const items = await caller.read((scope) => this.costs.history(scope, id));
-    return { items, next: null };
+    return onePage(caller.read((scope) => this.costs.history(scope, id)));
   }
 
   @Post('what-if')
   @HttpCode(200)
   @For('owners', 'Try ingredient prices on the menu without saving them')
-  async whatIf(
+  whatIf(
     @As() caller: Caller,
     @Body() input: WhatIfDto,
   ): Promise<Page<CostChange>> {
-    const items = await caller.read((scope) => this.costs.whatIf(scope, input));
-    return { items, next: null };
+    return onePage(caller.read((scope) => this.costs.whatIf(scope, input)));
   }
 }

@@ -14,11 +14,11 @@ import {
   type Coster,
 } from '@coffee-cart/core/costing';
 import { Injectable } from '@nestjs/common';
-import { and, eq, not } from 'drizzle-orm';
+import { not, type SQL } from 'drizzle-orm';
 import { InvalidError, NotFoundError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { alphabetically } from '../database/paging';
-import { one } from '../database/records';
+import { deleteRecord, one } from '../database/records';
 import type { RecipesQuery } from './dto/recipe.dto';
 import {
   linesOfDrinks,
@@ -27,7 +27,12 @@ import {
 } from './recipe-book.service';
 import { refuseIfStale, resolveLines, revised } from './recipe-input';
 import { menuItems } from './recipes.schema';
-import { readDrinks, writeDrinks, type StoredDrink } from './stored-drinks';
+import {
+  drinksWithIds,
+  readDrinks,
+  writeDrinks,
+  type StoredDrink,
+} from './stored-drinks';
 
 export interface DrinkChanges {
   create: readonly CreateMenuItem[];
@@ -87,20 +92,17 @@ function toMenuItem(
   pricing: Pricing | null,
 ): MenuItem {
   const { targetMarginPercent, ...drink } = stored;
-  const sizes: MenuSize[] = pricing
-    ? drink.sizes.map((size) =>
-        Object.assign(size, costSize(stored, size, coster, pricing)),
-      )
-    : drink.sizes;
+  if (pricing) {
+    for (const size of drink.sizes)
+      Object.assign(size, costSize(stored, size, coster, pricing));
+  }
   const { price, lines, cost, marginPercent }: MenuSize =
-    sizes[0] ?? EMPTY_SIZE;
-  return {
-    ...drink,
-    sizes,
-    price,
-    lines,
-    ...(pricing && { cost, marginPercent, targetMarginPercent }),
-  };
+    drink.sizes[0] ?? EMPTY_SIZE;
+  return Object.assign(
+    drink,
+    { price, lines },
+    pricing && { cost, marginPercent, targetMarginPercent },
+  );
 }
 
 @Injectable()
@@ -110,20 +112,8 @@ export class MenuItemsService {
   async list(scope: Scope, query: RecipesQuery): Promise<Page<MenuItem>> {
     const paging = alphabetically(menuItems.name, menuItems.id, query);
     const shown = query.includeArchived ? undefined : not(menuItems.archived);
-    const rows = await scope.tx
-      .select({ id: menuItems.id, name: menuItems.name })
-      .from(menuItems)
-      .where(and(shown, paging.after))
-      .orderBy(...paging.order)
-      .limit(paging.limit);
-    const { items, next } = paging.of(rows, ({ name }) => name);
-    return {
-      items: await this.read(
-        scope,
-        items.map(({ id }) => id),
-      ),
-      next,
-    };
+    const drinks = await this.read(scope, paging.clauses(shown));
+    return paging.of(drinks, ({ name }) => name);
   }
 
   /** Archived drinks too. */
@@ -132,12 +122,12 @@ export class MenuItemsService {
   }
 
   get(scope: Scope, id: string): Promise<MenuItem> {
-    return one(this.read(scope, [id]), 'drink');
+    return one(this.read(scope, drinksWithIds([id])), 'drink');
   }
 
   async create(scope: Scope, input: CreateMenuItem): Promise<MenuItem> {
     const ids = await this.saveMany(scope, { create: [input], update: [] });
-    return one(this.read(scope, ids), 'drink');
+    return one(this.read(scope, drinksWithIds(ids)), 'drink');
   }
 
   async update(
@@ -158,10 +148,7 @@ export class MenuItemsService {
   ): Promise<string[]> {
     await this.book.takeTurn(scope);
     const stored = byId(
-      await readDrinks(
-        scope.tx,
-        update.map(({ id }) => id),
-      ),
+      await readDrinks(scope.tx, drinksWithIds(update.map(({ id }) => id))),
     );
     const { coster } = await this.book.pantry(
       scope,
@@ -192,14 +179,11 @@ export class MenuItemsService {
 
   async remove(scope: Scope, id: string): Promise<void> {
     await this.book.takeTurn(scope);
-    await one(
-      scope.tx.delete(menuItems).where(eq(menuItems.id, id)).returning(),
-      'drink',
-    );
+    await deleteRecord(scope.tx, menuItems, id, 'drink');
   }
 
-  private async read(scope: Scope, ids?: string[]): Promise<MenuItem[]> {
-    const drinks = await readDrinks(scope.tx, ids);
+  private async read(scope: Scope, clauses?: SQL): Promise<MenuItem[]> {
+    const drinks = await readDrinks(scope.tx, clauses);
     const lines = linesOfDrinks(drinks);
     const { coster } = await this.book.pantry(scope, lines);
     nameSources(lines, coster);

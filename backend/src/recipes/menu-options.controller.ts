@@ -12,6 +12,7 @@ import {
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam } from '../common/dto';
+import { onePage } from '../database/paging';
 import { CreateMenuOptionDto, UpdateMenuOptionDto } from './dto/recipe.dto';
 import { MenuOptionsService } from './menu-options.service';
 
@@ -21,9 +22,8 @@ export class MenuOptionsController {
 
   @Get()
   @For('staff', 'List the swaps and add-ons')
-  async list(@As() caller: Caller): Promise<Page<MenuOption>> {
-    const items = await caller.read((scope) => this.options.all(scope));
-    return { items, next: null };
+  list(@As() caller: Caller): Promise<Page<MenuOption>> {
+    return onePage(caller.read((scope) => this.options.all(scope)));
   }
 
   @Get(':id')

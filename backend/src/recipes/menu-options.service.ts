@@ -6,10 +6,9 @@ import type {
 } from '@coffee-cart/core/contracts/menu';
 import { optionSources, sourceId } from '@coffee-cart/core/costing';
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
 import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
-import { one } from '../database/records';
+import { deleteRecord, named } from '../database/records';
 import { nameSources, RecipeBookService } from './recipe-book.service';
 import {
   refuseIfStale,
@@ -45,11 +44,8 @@ export class MenuOptionsService {
     return options;
   }
 
-  get(scope: Scope, id: string): Promise<MenuOption> {
-    const found = this.all(scope).then((options) =>
-      options.filter((option) => option.id === id),
-    );
-    return one(found, 'option');
+  async get(scope: Scope, id: string): Promise<MenuOption> {
+    return named(await this.all(scope), id, 'option');
   }
 
   async create(
@@ -82,10 +78,7 @@ export class MenuOptionsService {
   /** The drinks that offered it stop offering it. */
   async remove(scope: Scope, id: string): Promise<void> {
     await this.book.takeTurn(scope);
-    await one(
-      scope.tx.delete(menuOptions).where(eq(menuOptions.id, id)).returning(),
-      'option',
-    );
+    await deleteRecord(scope.tx, menuOptions, id, 'option');
   }
 
   private async save(

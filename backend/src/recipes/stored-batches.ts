@@ -2,6 +2,7 @@ import type { Batch } from '@coffee-cart/core/contracts/menu';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { insertRows } from '../database/bulk';
 import type { Db } from '../database/database';
+import { readRows } from '../database/json';
 import { batches } from './recipes.schema';
 import { readLines, replaceLines } from './stored-lines';
 
@@ -9,10 +10,11 @@ const { businessId, ...columns } = getTableColumns(batches);
 
 /** Always all of them: any batch may be inside any other. */
 export async function readBatches(tx: Db): Promise<Batch[]> {
-  const rows = await tx
-    .select(columns)
-    .from(batches)
-    .orderBy(sql`lower(name)`, batches.id);
+  const rows = await readRows(
+    tx,
+    columns,
+    sql`${batches} order by lower(name), id`,
+  );
   if (rows.length === 0) return [];
   const lines = await readLines(tx, 'parentBatchId');
   return rows.map((row) => ({ ...row, lines: lines.get(row.id)?.[0] ?? [] }));

@@ -1,8 +1,10 @@
 import type { MenuItem, RecipeLine } from '@coffee-cart/core/contracts/menu';
 import type { Decimal } from '@coffee-cart/core/numbers';
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { grouped } from '../common/grouped';
 import { among, insertRows } from '../database/bulk';
-import { rowsOf, type Db } from '../database/database';
+import { type Db } from '../database/database';
+import { orNull, readRows } from '../database/json';
 import {
   menuItems,
   menuSizes,
@@ -20,32 +22,54 @@ export interface StoredDrink extends Pick<
   targetMarginPercent: Decimal | null;
 }
 
-/** In alphabetical order; every drink without `ids`. */
+const { businessId, ...columns } = getTableColumns(menuItems);
+const drinkFields = {
+  ...columns,
+  targetMarginPercent: orNull(menuTargets.targetMarginPercent),
+};
+
+export const drinksWithIds = (ids: readonly string[]): SQL =>
+  sql`where ${among(menuItems.id, ids)}`;
+
+/** Four queries however many drinks there are. `clauses` follow a `from`. */
 export async function readDrinks(
   tx: Db,
-  ids?: readonly string[],
+  clauses = sql`order by lower(${menuItems.name}), ${menuItems.id}`,
 ): Promise<StoredDrink[]> {
-  const [found] = await rowsOf<{ drinks: StoredDrink[] | null }>(
+  const drinks = await readRows(
     tx,
-    sql`select json_agg(drink order by lower(name), id) as drinks from (
-          select id, name, category, method, archived, version,
-            (select json_agg(size) from (
-              select name, price::text from ${menuSizes}
-              where menu_item_id = menu_items.id order by position) size) as sizes,
-            array(select option_id from ${offeredOptions}
-              where menu_item_id = menu_items.id order by option_id) as "optionIds",
-            (select target_margin_percent::text from ${menuTargets}
-              where menu_item_id = menu_items.id) as "targetMarginPercent"
-          from ${menuItems} where ${among(menuItems.id, ids)}) drink`,
+    drinkFields,
+    sql`${menuItems} left join ${menuTargets} on ${menuTargets.menuItemId} = ${menuItems.id} ${clauses}`,
   );
-  const lines = await readLines(tx, 'menuItemId', ids);
-  const drinks = found?.drinks ?? [];
-  for (const { id, sizes } of drinks) {
-    sizes.forEach((size, position) => {
-      size.lines = lines.get(id)?.[position] ?? [];
-    });
-  }
-  return drinks;
+  const chosen = sql`menu_item_id in (select ${menuItems.id} from ${menuItems} ${clauses})`;
+  const lines = await readLines(tx, 'menuItemId', chosen);
+  const { menuItemId: id, position, name, price } = menuSizes;
+  const sizes = grouped(
+    await readRows(
+      tx,
+      { id, position, name, price },
+      sql`${menuSizes} where ${chosen} order by position`,
+    ),
+    ({ id, position, name, price }) => [
+      id,
+      { name, price, lines: lines.get(id)?.[position] ?? [] },
+    ],
+  );
+  const { menuItemId, optionId } = offeredOptions;
+  const options = grouped(
+    await readRows(
+      tx,
+      { menuItemId, optionId },
+      sql`${offeredOptions} where ${chosen} order by ${optionId}`,
+    ),
+    (row) => [row.menuItemId, row.optionId],
+  );
+  return drinks.map((drink) =>
+    Object.assign(drink, {
+      sizes: sizes.get(drink.id) ?? [],
+      optionIds: options.get(drink.id) ?? [],
+    }),
+  );
 }
 
 /** Creates or overwrites whole drinks, in a fixed number of statements. */

@@ -72,6 +72,30 @@ it('values what the business holds, and lists what it cannot value', async () =>
   expect(page).not.toContain('<b>x</b>');
 });
 
+it('gives a machine one value in the list, detail, totals, export and report', async () => {
+  const { owner, business } = await server.newBusiness();
+  server.clock.set('2026-10-20T20:00:00Z');
+  const { id } = await owner.post('/equipment', {
+    name: 'Grinder',
+    purchasePrice: '2499.99',
+    salvageValue: 150,
+    usefulLifeMonths: 84,
+    purchaseDate: '2025-11-20',
+  });
+  // 2499.99 less 11/84 of 2349.99.
+  const value = '2192.253214285714';
+  const report = await owner.get('/reports/insurance');
+  expect([
+    (await owner.list('/equipment'))[0],
+    await owner.get(`/equipment/${id}`),
+    await owner.get('/equipment/totals'),
+    report.equipment.lines[0],
+  ]).toMatchObject(Array(4).fill({ value }));
+  expect(insurancePage(report, business, new Map())).toContain('$2,192.25');
+  const csv = await (await owner.send('GET', '/exports/equipment')).text();
+  expect(csv).toContain(',2192.25,');
+});
+
 it('is empty for a new business, and closed to employees', async () => {
   const { owner, employee } = await server.newCart();
   expect(await owner.get('/reports/insurance')).toMatchObject({

@@ -5,10 +5,11 @@ import type {
   Vendor,
 } from '@coffee-cart/core/contracts/vendors';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, not } from 'drizzle-orm';
+import { eq, getTableColumns, not, sql } from 'drizzle-orm';
 import type { Scope } from '../common/scope';
+import { readRows } from '../database/json';
 import { alphabetically } from '../database/paging';
-import { deleteOrArchive, hasChanges, one } from '../database/records';
+import { deleteOrArchive, one, updateRecord } from '../database/records';
 import type { VendorsQuery } from './dto/vendor.dto';
 import { vendors } from './vendors.schema';
 
@@ -19,12 +20,11 @@ export class VendorsService {
   async list({ tx }: Scope, query: VendorsQuery): Promise<Page<Vendor>> {
     const page = alphabetically(vendors.name, vendors.id, query);
     const shown = query.includeArchived ? undefined : not(vendors.archived);
-    const rows = await tx
-      .select(columns)
-      .from(vendors)
-      .where(and(shown, page.after))
-      .orderBy(...page.order)
-      .limit(page.limit);
+    const rows = await readRows(
+      tx,
+      columns,
+      sql`${vendors} ${page.clauses(shown)}`,
+    );
     return page.of(rows, (vendor) => vendor.name);
   }
 
@@ -56,9 +56,7 @@ export class VendorsService {
     id: string,
     changes: UpdateVendor,
   ): Promise<Vendor> {
-    if (hasChanges(changes)) {
-      await scope.tx.update(vendors).set(changes).where(eq(vendors.id, id));
-    }
+    await updateRecord(scope.tx, vendors, id, changes);
     return this.get(scope, id);
   }
 

@@ -1,6 +1,3 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-
 /** A day as `YYYY-MM-DD`. Two of them compare correctly as strings. */
 export type CalendarDate = string;
 
@@ -9,8 +6,12 @@ export type Instant = string;
 
 export const DAY_MS = 86_400_000;
 
+const twoDigits = (value: number): string =>
+  value < 10 ? `0${value}` : `${value}`;
+
+// Several times quicker than `toISOString`, which matters in a long list.
 const toCalendarDate = (date: Date): CalendarDate =>
-  date.toISOString().slice(0, 10);
+  `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
 
 export function isCalendarDate(value: unknown): value is CalendarDate {
   return (
@@ -27,7 +28,11 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
 
 /** Stops at the end of a shorter month: Jan 31 plus one is Feb 28. */
 export function addMonths(date: CalendarDate, months: number): CalendarDate {
-  return toCalendarDate(addMonthsToDate(new UTCDateMini(date), months));
+  const day = new Date(date);
+  const [year, month] = [day.getUTCFullYear(), day.getUTCMonth() + months];
+  const sameDay = Date.UTC(year, month, day.getUTCDate());
+  const lastDay = Date.UTC(year, month + 1, 0);
+  return toCalendarDate(new Date(Math.min(sameDay, lastDay)));
 }
 
 /** Negative when `to` is the earlier day. */
