@@ -84,12 +84,20 @@ export async function logCare(
   });
 }
 
-/** The reports that `query` does not show yet, and the status that they make. */
+/** The reports that `query` does not show yet. */
+export function useQueuedFaults(
+  query: Read,
+  machineId?: string,
+): QueueEntry<ReportFault>[] {
+  return useQueued<ReportFault>(FAULT, query, machineId);
+}
+
+/** One machine's reports in the queue, and the status that they make. */
 export function useStatusAfterQueue(
   query: Read,
   { id, status }: Pick<Equipment, 'id' | 'status'>,
 ): { status: EquipmentStatus; reports: QueueEntry<ReportFault>[] } {
-  const reports = useQueued<ReportFault>(FAULT, query, id);
+  const reports = useQueuedFaults(query, id);
   const goesDown = reports.length > 0 && status === 'active';
   return { status: goesDown ? 'needs_repair' : status, reports };
 }
