@@ -33,7 +33,10 @@ export class PreparedReads {
         params: unknown[] = [],
         options?: QueryOptions,
       ) => {
-        const statement = params.every(isPlain) && (await this.nameOf(text));
+        const statement =
+          /^\s*select/.test(text) &&
+          params.every(isPlain) &&
+          (await this.nameOf(text));
         if (!statement) return tx.query<Row>(text, params, options);
         const replies = await this.send(
           serialize.bind({ statement, values: params.map(String) }),

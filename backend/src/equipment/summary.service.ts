@@ -25,6 +25,7 @@ function ahead(machines: Machine[], { today }: Scope): EquipmentUpcoming {
       period: schedule.period,
       mode: schedule.mode,
       firstDue: schedule.firstDue,
+      lastDone: schedule.lastDone,
       nextDue: schedule.nextDue ?? today,
     })),
   );

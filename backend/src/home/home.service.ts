@@ -9,7 +9,7 @@ import { EventsService } from '../events/events.service';
 import { InventoryService } from '../inventory/inventory.service';
 import { members } from '../members/members.schema';
 import { NotesService } from '../notes/notes.service';
-import { MenuCostsService } from '../recipes/menu-costs.service';
+import { MenuSummaryService } from '../recipes/menu-summary.service';
 
 @Injectable()
 export class HomeService {
@@ -18,7 +18,7 @@ export class HomeService {
     private readonly dailyLogs: DailyLogsService,
     private readonly inventory: InventoryService,
     private readonly equipment: EquipmentSummaryService,
-    private readonly menu: MenuCostsService,
+    private readonly menu: MenuSummaryService,
     private readonly documents: DocumentsService,
     private readonly events: EventsService,
     private readonly notes: NotesService,

@@ -50,6 +50,45 @@ it('gives an owner every part in one reply', async () => {
   });
 });
 
+it('follows every change that moves a margin', async () => {
+  const { owner } = await server.newBusiness();
+  const milk = await owner.post('/inventory', {
+    name: 'Milk',
+    unit: 'ml',
+    unitCost: '0.01',
+  });
+  const foam = await owner.post('/batches', {
+    name: 'Foam',
+    lines: [{ inventoryItemId: milk.id, quantity: 100 }],
+  });
+  const drink = await owner.post('/menu-items', {
+    name: 'Steamer',
+    price: 2,
+    lines: [{ batchId: foam.id, quantity: 1 }],
+  });
+  const [item, batch, menuItem] = [
+    `/inventory/${milk.id}`,
+    `/batches/${foam.id}`,
+    `/menu-items/${drink.id}`,
+  ];
+  const pack = { quantity: 1, unit: 'l', price: 12 };
+  const steps = [
+    [() => owner.post(`${item}/adjust`, { delta: 1 }), '50'],
+    [() => owner.post(`${item}/prices`, { pack }), '40'],
+    [() => owner.patch(item, { yieldPercent: 50 }), '-20'],
+    [() => owner.patch(batch, { yieldQuantity: 2 }), '40'],
+    [() => owner.patch(menuItem, { price: 3 }), '60'],
+    [() => owner.patch('/business', { targetMarginPercent: 55 }), undefined],
+    [() => owner.patch(menuItem, { targetMarginPercent: 65 }), '60'],
+    [() => owner.delete(menuItem), undefined],
+  ] as const;
+  for (const [change, margin] of steps) {
+    await change();
+    const { menu } = await owner.get('/home');
+    expect(menu.belowTarget[0]?.marginPercent).toBe(margin);
+  }
+});
+
 it('gives an employee the work, without margins, documents or notes', async () => {
   const { employee } = await busyCart();
   const home = await employee.get('/home');

@@ -8,10 +8,11 @@ import type { CalendarDate } from '@coffee-cart/core/dates';
 import { toDecimalOrNull } from '@coffee-cart/core/numbers';
 import { unitCostOf } from '@coffee-cart/core/stock';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { among, insertRows } from '../database/bulk';
+import { readRows } from '../database/json';
 import { one } from '../database/records';
 import { PriceFromReceiptError } from './inventory.errors';
 import { itemCosts, itemPrices } from './inventory.schema';
@@ -20,7 +21,9 @@ import { Ledger } from './ledger';
 
 export type NewPrice = Omit<ItemPrice, 'id'>;
 
-type PriceRow = typeof itemPrices.$inferSelect;
+type PriceRow = Pick<typeof itemPrices.$inferSelect, keyof Pack>;
+
+const { businessId, recordedAt, ...priceColumns } = getTableColumns(itemPrices);
 
 const OLDEST_FIRST = [itemPrices.date, itemPrices.recordedAt, itemPrices.id];
 
@@ -123,11 +126,11 @@ export class PricesService {
   }
 
   private async find({ tx }: Scope, filter?: SQL): Promise<ItemPrice[]> {
-    const rows = await tx
-      .select()
-      .from(itemPrices)
-      .where(filter)
-      .orderBy(...OLDEST_FIRST);
+    const rows = await readRows(
+      tx,
+      priceColumns,
+      sql`${itemPrices} where ${filter} order by ${sql.join(OLDEST_FIRST, sql`, `)}`,
+    );
     return rows.map((row) => ({
       id: row.id,
       inventoryItemId: row.inventoryItemId,

@@ -8,9 +8,10 @@ import type {
 import type { Decimal } from '@coffee-cart/core/numbers';
 import type { Unit } from '@coffee-cart/core/units';
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { PageQuery } from '../common/dto';
 import { madeAt, type Scope } from '../common/scope';
+import { readRows } from '../database/json';
 import { newestFirst } from '../database/paging';
 import { stockMovements } from './inventory.schema';
 import { inStockUnit } from './item-changes';
@@ -47,12 +48,11 @@ export class StockService {
       cursor,
       size: MOVEMENTS_A_PAGE,
     });
-    const rows = await scope.tx
-      .select(movementColumns)
-      .from(stockMovements)
-      .where(and(eq(inventoryItemId, id), page.after))
-      .orderBy(...page.order)
-      .limit(page.limit);
+    const rows = await readRows(
+      scope.tx,
+      movementColumns,
+      sql`${stockMovements} ${page.clauses(eq(inventoryItemId, id))}`,
+    );
     if (rows.length === 0) await readItem(scope, id);
     const { items, next } = page.of(rows, (row) => String(row.position));
     return { items: items.map(({ position, ...movement }) => movement), next };

@@ -11,6 +11,7 @@ import type { PageQuery } from '../common/dto';
 import { InvalidError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { lock } from '../database/database';
+import { readRows } from '../database/json';
 import { alphabetically } from '../database/paging';
 import { hasChanges, one } from '../database/records';
 import { sqlFailure, UNIQUE_VIOLATION } from '../database/sql-failure';
@@ -28,12 +29,7 @@ const REVOKE_SIGN_INS = { signInEpoch: sql`${signInEpoch} + 1` };
 export class MembersService {
   async list({ tx }: Scope, query: PageQuery): Promise<Page<Member>> {
     const page = alphabetically(members.name, members.id, query);
-    const rows = await tx
-      .select(columns)
-      .from(members)
-      .where(page.after)
-      .orderBy(...page.order)
-      .limit(page.limit);
+    const rows = await readRows(tx, columns, sql`${members} ${page.clauses()}`);
     return page.of(rows, (member) => member.name);
   }
 

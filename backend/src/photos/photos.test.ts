@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
 import { DAY_MS } from '@coffee-cart/core/dates';
 import sharp from 'sharp';
 import { useServer } from '../../test/server';
@@ -70,6 +70,13 @@ it('holds ten a record, even when uploads race, and counts a repeat once', async
   expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(
     9,
   );
+});
+
+it('answers 404 for a photo whose file is gone', async () => {
+  const { owner, record, small } = await cartWithItem();
+  const { storageKey } = await owner.addPhoto(record, small);
+  rmSync(`${server.dataDir}/media/${storageKey}.full.jpg`);
+  expect((await owner.send('GET', `/photos/${storageKey}`)).status).toBe(404);
 });
 
 it('reorders, and the first is always the cover', async () => {

@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import type {
   CostChange,
   CostPoint,
-  MenuSummary,
   WhatIf,
 } from '@coffee-cart/core/contracts/menu';
 import {
@@ -11,18 +10,15 @@ import {
   costChanges,
   costHistory,
   itemIdsIn,
-  summarizeMenu,
   withRecords,
 } from '@coffee-cart/core/costing';
 import { Injectable } from '@nestjs/common';
-import { not } from 'drizzle-orm';
 import type { Scope } from '../common/scope';
 import { one } from '../database/records';
 import { InventoryService } from '../inventory/inventory.service';
 import { PricesService } from '../inventory/prices.service';
 import { linesOfDrinks, RecipeBookService } from './recipe-book.service';
 import { UnknownSourceError } from './recipes.errors';
-import { menuItems } from './recipes.schema';
 import { drinksWithIds, readDrinks } from './stored-drinks';
 
 /** What ingredient prices do to the menu. */
@@ -33,24 +29,6 @@ export class MenuCostsService {
     private readonly inventory: InventoryService,
     private readonly prices: PricesService,
   ) {}
-
-  async summary(scope: Scope): Promise<MenuSummary> {
-    if (!scope.pricing) {
-      const drinkCount = await scope.tx.$count(
-        menuItems,
-        not(menuItems.archived),
-      );
-      return {
-        drinkCount,
-        incompleteCount: 0,
-        belowTargetCount: 0,
-        belowTarget: [],
-      };
-    }
-    const drinks = await readDrinks(scope.tx);
-    const { coster } = await this.book.pantry(scope, linesOfDrinks(drinks));
-    return summarizeMenu(drinks, coster, scope.pricing);
-  }
 
   /** Runs work that may change ingredients, and tells which drinks it moved. */
   async track<T>(

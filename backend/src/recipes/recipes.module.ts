@@ -7,6 +7,7 @@ import { MenuItemsController } from './menu-items.controller';
 import { MenuItemsService } from './menu-items.service';
 import { MenuOptionsController } from './menu-options.controller';
 import { MenuOptionsService } from './menu-options.service';
+import { MenuSummaryService } from './menu-summary.service';
 import { RecipeBookService } from './recipe-book.service';
 import { RecipeUsesService } from './recipe-uses.service';
 
@@ -16,6 +17,7 @@ import { RecipeUsesService } from './recipe-uses.service';
   providers: [
     BatchesService,
     MenuCostsService,
+    MenuSummaryService,
     MenuItemsService,
     MenuOptionsService,
     RecipeBookService,
@@ -25,6 +27,7 @@ import { RecipeUsesService } from './recipe-uses.service';
     MenuOptionsService,
     BatchesService,
     MenuCostsService,
+    MenuSummaryService,
     MenuItemsService,
     RecipeBookService,
   ],

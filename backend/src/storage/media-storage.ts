@@ -8,6 +8,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Clock } from '../common/clock';
+import { NotFoundError } from '../common/errors';
 import { Settings } from '../config/settings';
 import { Database } from '../database/database';
 import { mediaFiles } from './media.schema';
@@ -42,8 +43,15 @@ export class MediaStorage {
     return key;
   }
 
+  /** A file can be lost, as after a restore from a backup that lacked it. */
   read(key: string, size: PhotoSize = 'full'): Promise<Buffer> {
-    return readFile(this.pathOf(key, size));
+    return readFile(this.pathOf(key, size)).catch(
+      (error: NodeJS.ErrnoException) => {
+        throw error.code === 'ENOENT'
+          ? new NotFoundError("photo's file")
+          : error;
+      },
+    );
   }
 
   async remove(key: string): Promise<void> {

@@ -88,6 +88,7 @@ export interface CareTask extends Recurrence {
   equipmentName: string;
   title: string;
   instructions: string | null;
+  lastDone: CalendarDate | null;
   nextDue: CalendarDate;
 }
 
