@@ -4,7 +4,6 @@ import type { Page } from '@coffee-cart/core/contracts/common';
 import type {
   CreateMenuItem,
   MenuItem,
-  MenuSize,
   UpdateMenuItem,
 } from '@coffee-cart/core/contracts/menu';
 import {
@@ -87,22 +86,34 @@ function sizesAfter(
 
 /** Without `pricing`, which employees lack, no figure or target is given. */
 function toMenuItem(
-  stored: StoredDrink,
+  drink: StoredDrink,
   coster: Coster,
   pricing: Pricing | null,
 ): MenuItem {
-  const { targetMarginPercent, ...drink } = stored;
-  if (pricing) {
-    for (const size of drink.sizes)
-      Object.assign(size, costSize(stored, size, coster, pricing));
-  }
-  const { price, lines, cost, marginPercent }: MenuSize =
-    drink.sizes[0] ?? EMPTY_SIZE;
-  return Object.assign(
-    drink,
-    { price, lines },
-    pricing && { cost, marginPercent, targetMarginPercent },
+  const { id, name, category, method, archived, version, sizes, optionIds } =
+    drink;
+  const { price, lines } = sizes[0] ?? EMPTY_SIZE;
+  const item = {
+    id,
+    name,
+    category,
+    method,
+    archived,
+    version,
+    sizes,
+    optionIds,
+    price,
+    lines,
+  };
+  if (!pricing) return item;
+  const [first] = sizes.map((size) =>
+    Object.assign(size, costSize(drink, size, coster, pricing)),
   );
+  return Object.assign(item, {
+    cost: first?.cost,
+    marginPercent: first?.marginPercent,
+    targetMarginPercent: drink.targetMarginPercent,
+  });
 }
 
 @Injectable()

@@ -1,6 +1,6 @@
 import type { Ingredient } from '../contracts/inventory';
 import type { CostProblem, Line, Source } from '../contracts/menu';
-import { exact, ZERO, type Decimal, type Exact } from '../numbers';
+import { ZERO, type Decimal, type Exact } from '../numbers';
 import { conversion, type Measures, type Unit } from '../units';
 import {
   byId,
@@ -10,7 +10,7 @@ import {
   type Pantry,
 } from './book';
 import { walkBatches } from './nesting';
-import { over, plus, times } from './unreduced';
+import { HUNDRED, over, plus, times, unreduced } from './unreduced';
 
 export interface Cost {
   /** Null when anything in it is unknown: never a sum of the known parts. */
@@ -151,11 +151,11 @@ export class Coster {
     if (item) {
       const { pack, name } = item;
       if (!pack) return unknown({ kind: 'no_price', ...source, name });
-      const total = exact(pack.price);
+      const total = unreduced(pack.price);
       const packaging = item.isPackaging ? total : ZERO;
       return share(source, item, unit, {
         cost: { total, packaging, problems: NO_PROBLEMS },
-        quantity: over(times(pack.quantity, item.yieldPercent), '100'),
+        quantity: over(times(pack.quantity, item.yieldPercent), HUNDRED),
         unit: pack.unit,
       });
     }
@@ -163,7 +163,7 @@ export class Coster {
     if (!batch) return unknown({ kind: 'not_found', ...source, name: '' });
     return share(source, batch, unit, {
       cost: this.batch(batch),
-      quantity: exact(batch.yieldQuantity),
+      quantity: unreduced(batch.yieldQuantity),
       unit: batch.yieldUnit,
     });
   }

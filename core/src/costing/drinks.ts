@@ -41,8 +41,13 @@ export function costSize(
 ): SizeCosting {
   const pricing = pricingFor(drink, businessPricing);
   const { total, problems } = sizeCost(drink, size, coster);
+  const { cost, marginPercent, standing } = toMargin(
+    figuresOf(total, size.price, pricing),
+  );
   return {
-    ...toMargin(figuresOf(total, size.price, pricing)),
+    cost,
+    marginPercent,
+    standing,
     suggestedPrice: toDecimalOrNull(suggestedPrice(total, pricing)),
     problems: [...problems],
   };

@@ -1,7 +1,7 @@
 import type { Pricing } from '../contracts/account';
 import type { Standing } from '../contracts/menu';
-import { exact, formatQuantity, type Decimal, type Exact } from '../numbers';
-import { minus, over, plus, times } from './unreduced';
+import { formatQuantity, type Decimal, type Exact } from '../numbers';
+import { HUNDRED, minus, over, plus, times, unreduced } from './unreduced';
 
 export interface Figures {
   cost: Exact | null;
@@ -23,14 +23,14 @@ export function pricingFor(
 }
 
 function taxFactor(pricing: Pricing): Exact {
-  return over(plus(pricing.taxPercent, '100'), '100');
+  return over(plus(pricing.taxPercent, HUNDRED), HUNDRED);
 }
 
 /** What the business keeps of a price. */
 export function netPrice(price: Decimal | Exact, pricing: Pricing): Exact {
   return pricing.pricesIncludeTax
     ? over(price, taxFactor(pricing))
-    : exact(price);
+    : unreduced(price);
 }
 
 export function figuresOf(
@@ -46,8 +46,8 @@ export function figuresOf(
   if (net.equals(0)) {
     return { cost, profit, marginPercent: null, standing: 'no_price' };
   }
-  const marginPercent = over(times(profit, '100'), net);
-  const isBelow = marginPercent.lt(pricing.targetMarginPercent);
+  const marginPercent = over(times(profit, HUNDRED), net);
+  const isBelow = marginPercent.lt(unreduced(pricing.targetMarginPercent));
   return {
     cost,
     profit,
@@ -58,7 +58,7 @@ export function figuresOf(
 
 /** The share of the price without tax that the cost takes. */
 export function costPercent({ marginPercent }: Figures): Exact | null {
-  return marginPercent && minus('100', marginPercent);
+  return marginPercent && minus(HUNDRED, marginPercent);
 }
 
 /** The lowest multiple of the price step that meets the target. */
@@ -66,7 +66,7 @@ export function suggestedPrice(
   cost: Exact | null,
   pricing: Pricing,
 ): Exact | null {
-  const costShare = over(minus('100', pricing.targetMarginPercent), '100');
+  const costShare = over(minus(HUNDRED, pricing.targetMarginPercent), HUNDRED);
   if (!cost || cost.equals(0) || costShare.lte(0)) return null;
   const costPerStep = times(netPrice(pricing.priceStep, pricing), costShare);
   return times(over(cost, costPerStep).ceil(), pricing.priceStep);
@@ -77,7 +77,9 @@ export function percentOf(
   part: Exact | null,
   whole: Exact | null,
 ): Exact | null {
-  return part && whole && whole.gt(0) ? over(times(part, '100'), whole) : null;
+  return part && whole && whole.gt(0)
+    ? over(times(part, HUNDRED), whole)
+    : null;
 }
 
 /** `Target 70% after 20% tax`. */

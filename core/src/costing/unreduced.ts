@@ -1,4 +1,4 @@
-import { ONE, type Decimal, type Exact } from '../numbers';
+import { ONE, powerOfTen, type Decimal, type Exact } from '../numbers';
 
 /*
  * Exact arithmetic that leaves its results out of lowest terms. Finding common
@@ -18,37 +18,42 @@ function fraction(numerator: bigint, denominator: bigint): Exact {
   return result;
 }
 
-function termsOf(value: Operand): [numerator: bigint, denominator: bigint] {
-  if (typeof value !== 'string') {
-    return [value.s < 0n ? -value.n : value.n, value.d];
-  }
+export function unreduced(value: Operand): Exact {
+  if (typeof value !== 'string') return value;
   const point = value.indexOf('.');
-  if (point < 0) return [BigInt(value), 1n];
-  const places = value.length - point - 1;
-  return [BigInt(value.replace('.', '')), BigInt(`1${'0'.repeat(places)}`)];
+  return point < 0
+    ? fraction(BigInt(value), 1n)
+    : fraction(
+        BigInt(value.replace('.', '')),
+        powerOfTen(value.length - point - 1),
+      );
 }
 
-export function plus(a: Operand, b: Operand): Exact {
-  const [an, ad] = termsOf(a);
-  const [bn, bd] = termsOf(b);
-  return fraction(an * bd + bn * ad, ad * bd);
+export const HUNDRED = unreduced('100');
+
+const signed = ({ s, n }: Exact): bigint => (s < 0n ? -n : n);
+
+export function plus(left: Operand, right: Operand): Exact {
+  const a = unreduced(left);
+  const b = unreduced(right);
+  return fraction(signed(a) * b.d + signed(b) * a.d, a.d * b.d);
 }
 
-export function minus(a: Operand, b: Operand): Exact {
-  const [an, ad] = termsOf(a);
-  const [bn, bd] = termsOf(b);
-  return fraction(an * bd - bn * ad, ad * bd);
+export function minus(left: Operand, right: Operand): Exact {
+  const a = unreduced(left);
+  const b = unreduced(right);
+  return fraction(signed(a) * b.d - signed(b) * a.d, a.d * b.d);
 }
 
-export function times(a: Operand, b: Operand): Exact {
-  const [an, ad] = termsOf(a);
-  const [bn, bd] = termsOf(b);
-  return fraction(an * bn, ad * bd);
+export function times(left: Operand, right: Operand): Exact {
+  const a = unreduced(left);
+  const b = unreduced(right);
+  return fraction(signed(a) * signed(b), a.d * b.d);
 }
 
-/** `b` must be above zero. */
-export function over(a: Operand, b: Operand): Exact {
-  const [an, ad] = termsOf(a);
-  const [bn, bd] = termsOf(b);
-  return fraction(an * bd, ad * bn);
+/** `right` must be above zero. */
+export function over(left: Operand, right: Operand): Exact {
+  const a = unreduced(left);
+  const b = unreduced(right);
+  return fraction(signed(a) * b.d, a.d * b.n);
 }

@@ -22,10 +22,16 @@ export function sum(values: Iterable<Decimal | Exact>): Exact {
   return total;
 }
 
+const POWERS_OF_TEN: bigint[] = [];
+
+export function powerOfTen(exponent: number): bigint {
+  return (POWERS_OF_TEN[exponent] ??= BigInt(`1${'0'.repeat(exponent)}`));
+}
+
 /** Rounds half away from zero and pads with zeros: `0.565` gives `0.57`. */
 export function toFixed(value: Decimal | Exact, places: number): Decimal {
   const { s: sign, n: numerator, d: denominator } = exact(value);
-  const scaled = numerator * BigInt(`1${'0'.repeat(places)}`);
+  const scaled = numerator * powerOfTen(places);
   const rounded = (2n * scaled + denominator) / (2n * denominator);
   const digits = rounded.toString().padStart(places + 1, '0');
   const point = digits.length - places;
