@@ -4,11 +4,16 @@ import type { CalendarEntry, CalendarOutcome } from './calendar-entry';
 import { ensurePermission } from './permissions';
 
 async function chooseCalendar(): Promise<Calendar.Calendar | undefined> {
-  if (Platform.OS === 'ios') return Calendar.getDefaultCalendarAsync();
+  // iOS rejects when it has no default calendar.
+  if (Platform.OS === 'ios')
+    return Calendar.getDefaultCalendarAsync().catch(() => undefined);
   const calendars = await Calendar.getCalendarsAsync(
     Calendar.EntityTypes.EVENT,
   );
-  const writable = calendars.filter((each) => each.allowsModifications);
+  // An event in a hidden calendar would be neither seen nor found again.
+  const writable = calendars.filter(
+    (each) => each.allowsModifications && each.isVisible,
+  );
   return writable.find((each) => each.isPrimary) ?? writable[0];
 }
 

@@ -25,7 +25,7 @@ const EXPLANATIONS = {
   },
 };
 
-export type Permission = keyof typeof EXPLANATIONS;
+type Permission = keyof typeof EXPLANATIONS;
 
 /** Null on the web, where no page may open the browser's settings. */
 export const openSettings =

@@ -10,12 +10,8 @@ import { press } from '../../../test/user';
 jest.mock('expo-calendar/legacy', () => ({
   EntityTypes: { EVENT: 'event' },
   requestCalendarPermissionsAsync: jest.fn(),
-  getDefaultCalendarAsync: async () => ({ id: 'main' }),
-  getCalendarsAsync: async () => [
-    { id: 'holidays', allowsModifications: false, isPrimary: true },
-    { id: 'other', allowsModifications: true },
-    { id: 'main', allowsModifications: true, isPrimary: true },
-  ],
+  getDefaultCalendarAsync: jest.fn(),
+  getCalendarsAsync: jest.fn(),
   getEventsAsync: jest.fn(),
   createEventAsync: jest.fn(),
 }));
@@ -53,6 +49,20 @@ const show = (event: object = market) =>
 
 beforeEach(() => {
   jest.clearAllMocks();
+  const usable = {
+    allowsModifications: true,
+    isVisible: true,
+    isPrimary: true,
+  };
+  jest
+    .mocked(Calendar.getDefaultCalendarAsync)
+    .mockResolvedValue({ id: 'main' } as any);
+  jest.mocked(Calendar.getCalendarsAsync).mockResolvedValue([
+    { ...usable, id: 'holidays', allowsModifications: false },
+    { ...usable, id: 'hidden', isVisible: false },
+    { ...usable, id: 'other', isPrimary: false },
+    { ...usable, id: 'main' },
+  ] as any);
   jest
     .mocked(Calendar.requestCalendarPermissionsAsync)
     .mockResolvedValue({ granted: true } as any);
@@ -81,6 +91,18 @@ describe('adding to the calendar', () => {
     await press('Add to calendar');
     await screen.findByText('Already in your calendar');
     expect(Calendar.createEventAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('says so when the phone has no calendar', async () => {
+    jest
+      .mocked(Calendar.getDefaultCalendarAsync)
+      .mockRejectedValue(new Error());
+    jest.mocked(Calendar.getCalendarsAsync).mockResolvedValue([]);
+    await show();
+    await press('Add to calendar');
+    expect(
+      await screen.findByText(/^This phone has no calendar/),
+    ).toBeOnTheScreen();
   });
 
   test('when denied, explains and offers the settings', async () => {
