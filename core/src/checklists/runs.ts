@@ -8,13 +8,13 @@ import type {
 import type { CalendarDate } from '../dates';
 import { fold } from '../text';
 
-export type RunRecord = Pick<
+type RunRecord = Pick<
   ChecklistRun,
   'templateId' | 'date' | 'kind' | 'name' | 'steps' | 'ticks'
 >;
 
 /** A run is complete when every step is ticked, by whoever ticked last. */
-export function toRun(record: RunRecord): ChecklistRun {
+function toRun(record: RunRecord): ChecklistRun {
   const { templateId, date, kind, name, steps, ticks } = record;
   const made = ticks.filter((tick) => tick !== null);
   const last =

@@ -19,7 +19,7 @@ export const TICK = 'checklist.tick';
 /** So that two people working one list see each other's ticks. */
 const LIVE_REFRESH_MS = 10_000;
 
-export interface LiveRun extends ChecklistRun {
+interface LiveRun extends ChecklistRun {
   /** The steps whose tick is still on this device. */
   unsent: string[];
 }

@@ -2,10 +2,10 @@ import { addDays, describeDay, formatDate } from '@coffee-cart/core/dates';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useRuns } from '../../api/checklists';
 import { useIsOwner, useToday } from '../../auth/account';
+import { addAction } from '../../components/header-actions';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
@@ -23,20 +23,10 @@ export default function ChecklistsScreen(): ReactElement {
   const runs = useRuns(date);
   const noChecklists = useNoChecklists();
   const { open } = useNav();
-  const add = {
-    label: 'Add',
-    icon: Plus,
-    showLabel: true,
-    needsConnection: true,
-    onPress: () => open('ChecklistForm'),
-  };
+  const add = addAction(() => open('ChecklistForm'));
 
   return (
-    <Screen
-      title="Checklists"
-      scroll={false}
-      actions={useIsOwner() ? [add] : []}
-    >
+    <Screen title="Checklists" scroll={false} actions={[useIsOwner() && add]}>
       <List
         query={runs}
         items={runs.data}

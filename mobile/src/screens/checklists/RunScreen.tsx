@@ -6,12 +6,12 @@ import {
   type CalendarDate,
 } from '@coffee-cart/core/dates';
 import { useIsFocused } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useChecklists, useRuns } from '../../api/checklists';
 import { recordIn } from '../../api/record-in';
 import { useIsOwner, useToday } from '../../auth/account';
 import { Card } from '../../components/Card';
+import { editAction } from '../../components/header-actions';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -71,13 +71,7 @@ export default function RunScreen({
   const date = isCalendarDate(params.date) ? params.date : today;
   const template = recordIn(useChecklists(), id).data;
   const { open } = useNav();
-  const edit = {
-    label: 'Edit',
-    icon: Pencil,
-    showLabel: true,
-    needsConnection: true,
-    onPress: () => open('ChecklistForm', { id }),
-  };
+  const edit = editAction(() => open('ChecklistForm', { id }));
   return (
     <Screen
       title="Checklist"

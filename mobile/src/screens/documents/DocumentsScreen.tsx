@@ -3,10 +3,10 @@ import type {
   DocumentType,
 } from '@coffee-cart/core/contracts/documents';
 import FileText from 'lucide-react-native/icons/file-text';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useDocuments } from '../../api/documents';
 import { Chips } from '../../components/Chips';
+import { addAction } from '../../components/header-actions';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { useNav } from '../../navigation/use-nav';
@@ -23,18 +23,10 @@ export default function DocumentsScreen(): ReactElement {
   const { open } = useNav();
   const documents = useDocuments();
   const [filter, setFilter] = useState<DocumentType | 'all'>('all');
-  const add = {
-    icon: Plus,
-    needsConnection: true,
-    onPress: () => open('DocumentForm'),
-  };
+  const add = addAction(() => open('DocumentForm'));
   const hasAny = Boolean(documents.data?.length);
   return (
-    <Screen
-      title="Documents"
-      scroll={false}
-      actions={[{ ...add, label: 'Add', showLabel: true }]}
-    >
+    <Screen title="Documents" scroll={false} actions={[add]}>
       <List
         query={documents}
         items={documents.data

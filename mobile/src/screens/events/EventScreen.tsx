@@ -1,13 +1,13 @@
 import type { CartEvent, EventStaff } from '@coffee-cart/core/contracts/events';
 import { dateAt, formatDate, weekdayOf } from '@coffee-cart/core/dates';
 import { describeHours, WEEKDAY_NAMES } from '@coffee-cart/core/scheduling';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { deleteEvent, useEvent } from '../../api/events';
 import { useBusiness, useIsOwner } from '../../auth/account';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
+import { editAction } from '../../components/header-actions';
 import { Pill } from '../../components/Pill';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Row } from '../../components/Row';
@@ -48,15 +48,9 @@ function EventDetail({ event }: { event: CartEvent }): ReactElement {
   const isOwner = useIsOwner();
   const { open, backTo } = useNav();
   const date = dateAt(event.start, timeZone);
-  const edit = {
-    label: 'Edit',
-    icon: Pencil,
-    showLabel: true,
-    needsConnection: true,
-    onPress: () => open('EventForm', { id: event.id }),
-  };
+  const edit = editAction(() => open('EventForm', { id: event.id }));
   return (
-    <Screen title="Event" narrow actions={isOwner ? [edit] : []}>
+    <Screen title="Event" narrow actions={[isOwner && edit]}>
       <Card>
         <Row gap="md" align="flex-start">
           <DateTile date={date} />

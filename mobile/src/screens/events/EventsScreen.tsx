@@ -1,9 +1,9 @@
 import type { EventPeriod } from '@coffee-cart/core/contracts/events';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useEvents } from '../../api/events';
 import { useIsOwner } from '../../auth/account';
+import { addAction } from '../../components/header-actions';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
@@ -21,12 +21,7 @@ export default function EventsScreen(): ReactElement {
   const events = useEvents(period);
   const isOwner = useIsOwner();
   const { open } = useNav();
-  const add = {
-    label: 'Add',
-    icon: Plus,
-    needsConnection: true,
-    onPress: () => open('EventForm'),
-  };
+  const add = addAction(() => open('EventForm'));
   const nextStep = isOwner
     ? {
         message: 'Plan a market or a booking, and see who can work it.',
@@ -34,11 +29,7 @@ export default function EventsScreen(): ReactElement {
       }
     : { message: 'Events show here once an owner assigns you to them.' };
   return (
-    <Screen
-      title="Events"
-      scroll={false}
-      actions={isOwner ? [{ ...add, showLabel: true }] : []}
-    >
+    <Screen title="Events" scroll={false} actions={[isOwner && add]}>
       <List
         query={events}
         items={events.data}

@@ -6,7 +6,7 @@ import { countOf, listNames } from '@coffee-cart/core/text';
 import type { Destination } from '../../navigation/routes';
 import type { Tone } from '../../theme';
 
-export interface Concern {
+interface Concern {
   title: string;
   detail: string;
   tone: Tone;

@@ -2,10 +2,10 @@ import type { Goal } from '@coffee-cart/core/contracts/goals';
 import type { Note } from '@coffee-cart/core/contracts/notes';
 import Flag from 'lucide-react-native/icons/flag';
 import Pin from 'lucide-react-native/icons/pin';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useGoals } from '../../api/goals';
 import { useNotes } from '../../api/notes';
+import { addAction } from '../../components/header-actions';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
@@ -31,23 +31,14 @@ export default function NotesScreen({
   );
   const notes = useNotes();
   const goals = useGoals();
-  const add = {
-    label: 'Add',
-    icon: Plus,
-    needsConnection: true,
-    onPress: () => setEditing({}),
-  };
+  const add = addAction(() => setEditing({}));
   const tabs = (
     <Segmented label="Show" options={TABS} value={tab} onChange={setTab} />
   );
   const Editor = tab === 'notes' ? NoteSheet : GoalSheet;
 
   return (
-    <Screen
-      title="Notes and goals"
-      scroll={false}
-      actions={[{ ...add, showLabel: true }]}
-    >
+    <Screen title="Notes and goals" scroll={false} actions={[add]}>
       {tab === 'notes' ? (
         <List
           query={notes}

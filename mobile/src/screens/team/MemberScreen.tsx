@@ -1,11 +1,11 @@
 import type { Member } from '@coffee-cart/core/contracts/members';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTeamMember } from '../../api/members';
 import { useMoney } from '../../auth/account';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
+import { editAction } from '../../components/header-actions';
 import { KeyValue } from '../../components/KeyValue';
 import { Pill } from '../../components/Pill';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -25,13 +25,7 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
   const { id, name, email, phone, role, status, payRate } = member;
   const { money } = useMoney();
   const { open } = useNav();
-  const edit = {
-    label: 'Edit',
-    icon: Pencil,
-    showLabel: true,
-    needsConnection: true,
-    onPress: () => open('EditMember', { id }),
-  };
+  const edit = editAction(() => open('EditMember', { id }));
   return (
     <Screen title={name} narrow actions={[edit]}>
       <Card>

@@ -1,9 +1,9 @@
 import { createSearch } from '@coffee-cart/core/text';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Truck from 'lucide-react-native/icons/truck';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useVendors } from '../../api/vendors';
+import { addAction } from '../../components/header-actions';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
@@ -28,19 +28,10 @@ export default function VendorsScreen(): ReactElement {
     ]);
   }, [vendors.data]);
   const hasAny = Boolean(vendors.data?.length);
-  const add = {
-    label: 'Add',
-    icon: Plus,
-    needsConnection: true,
-    onPress: () => open('VendorForm'),
-  };
+  const add = addAction(() => open('VendorForm'));
 
   return (
-    <Screen
-      title="Vendors"
-      scroll={false}
-      actions={[{ ...add, showLabel: true }]}
-    >
+    <Screen title="Vendors" scroll={false} actions={[add]}>
       <List
         query={vendors}
         items={search(query)}
