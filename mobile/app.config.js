@@ -1,3 +1,8 @@
+const {
+  withEntitlementsPlist,
+  withGradleProperties,
+} = require('expo/config-plugins');
+
 const mapKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const inter = Object.entries({
@@ -11,10 +16,31 @@ const inter = Object.entries({
   ),
 }));
 
+/** Android's default of 6 MB could fill with saved reads, and block the queue. */
+const withRoomToStore = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradle.modResults = [
+      ...gradle.modResults.filter((line) => line.key !== key),
+      { type: 'property', key, value: '200' },
+    ];
+    return gradle;
+  });
+
+/** Reminders are local, and a free Apple ID cannot sign an app that asks for push. */
+const withoutPush = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
 /** Adds to app.json what depends on the machine that builds the app. */
 module.exports = ({ config }) => ({
   ...config,
   plugins: [
+    // The plugin listed first has the last word on a file.
+    withoutPush,
+    withRoomToStore,
     ...config.plugins,
     [
       'expo-font',
