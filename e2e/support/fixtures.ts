@@ -92,7 +92,11 @@ export const test = base.extend<
 
 /** Fails on whatever axe-core rates serious or critical on this screen. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    // Legacy mode opens no second page, which is several times quicker.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(

@@ -30,9 +30,18 @@
         background: #0f4c81 url('/app/icon.svg') center / 128px no-repeat;
       }
       /* A text field's frame draws its own ring. */
-      :focus-visible:where(:not(input, textarea)) {
+      :focus-visible:where(:not(input, textarea, main)) {
         outline: 2px solid #3b82f6;
         outline-offset: -2px;
+      }
+      main {
+        outline: none;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      svg {
+        flex-shrink: 0;
       }
       select {
         appearance: none;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -51,6 +52,9 @@ jest.mock('../src/reminders/Reminders', () => ({
   __esModule: true,
   default: () => null,
 }));
+
+// A read's result arrives on a timer, outside any step of a test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // The first render of a screen also compiles it.
 configure({ asyncUtilTimeout: 30_000 });

@@ -42,11 +42,14 @@ export function useItem(
   return { ...recordIn(inventory, id), dataUpdatedAt: inventory.dataUpdatedAt };
 }
 
-/** An item with this device's taps applied, and whether any is still unsent. */
-export function useLevel(
-  item: InventoryItem,
-  dataUpdatedAt: number,
-): { item: InventoryItem; waiting: boolean } {
+export interface Level {
+  /** With this device's taps applied. */
+  item: InventoryItem;
+  /** Whether any of them is still unsent. */
+  waiting: boolean;
+}
+
+export function useLevel(item: InventoryItem, dataUpdatedAt: number): Level {
   const taps = useQueued<AdjustStock>(ADJUST, { dataUpdatedAt }, item.id);
   const bodies = taps.map(({ body }) => body);
   return { item: withAdjustments(item, bodies), waiting: taps.some(isUnsent) };

@@ -3,6 +3,9 @@ import { toast } from '../components/overlays/toast';
 import { messageOf } from './errors';
 import { refreshQueries } from './query-client';
 
+/** Lets a deleted record's screen close, before it can ask for it again. */
+const LEAVING_MS = 50;
+
 interface Options<Input, Result> {
   onSuccess?: (result: Result, input: Input) => unknown;
   /** Replaces the toast that shows the server's message. */
@@ -19,8 +22,8 @@ export function useWrite<Result, Input = void>(
   return useMutation({
     mutationFn: (input) => write(input),
     onSuccess: async (result, input) => {
-      const refreshed = refreshQueries();
-      if (awaitRefresh) await refreshed;
+      if (awaitRefresh) await refreshQueries();
+      else setTimeout(refreshQueries, LEAVING_MS);
       onSuccess?.(result, input);
     },
     onError: (error, input) => {

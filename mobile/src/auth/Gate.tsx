@@ -1,6 +1,7 @@
-import { lazy, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { signOut, useMe } from '../api/account';
 import { Button } from '../components/Button';
+import { deferred } from '../components/deferred';
 import { Loading } from '../components/Loading';
 import { QueryStatus } from '../components/QueryView';
 import { loadSharedCode } from '../device/page';
@@ -9,21 +10,20 @@ import { WelcomeFrame } from '../screens/sign-in/WelcomeFrame';
 import { useSession } from './session';
 import { useSignInLink } from './sign-in-link';
 
-const Workspace = lazy(() =>
-  loadSharedCode().then(async () => {
-    // Home is under every screen, so it is fetched alongside.
-    const [workspace] = await Promise.all([
-      import('../navigation/Workspace'),
-      import('../screens/home/HomeScreen'),
-    ]);
-    return workspace;
-  }),
-);
-const CreateBusinessScreen = lazy(() =>
-  loadSharedCode().then(
-    () => import('../screens/sign-in/CreateBusinessScreen'),
-  ),
-);
+const Workspace = deferred(async () => {
+  await loadSharedCode();
+  // Home is under every screen, so it is fetched alongside.
+  const [workspace] = await Promise.all([
+    import('../navigation/Workspace'),
+    import('../screens/home/HomeScreen'),
+  ]);
+  await workspace.preloadHome();
+  return workspace;
+});
+const CreateBusinessScreen = deferred(async () => {
+  await loadSharedCode();
+  return import('../screens/sign-in/CreateBusinessScreen');
+});
 
 function SignedIn({ token }: { token: string }): ReactElement {
   const query = useMe(token);

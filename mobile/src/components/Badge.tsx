@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, tones, type Tone } from '../theme';
 import { Text } from './Text';
+import { sharedStyle } from './shared-style';
 
 interface Props {
   count: number;
@@ -22,7 +23,9 @@ export function Badge({
       ? [tones.warning.bright, colors.text]
       : [tones[tone].text, colors.onPrimary];
   return (
-    <View style={[styles.badge, { backgroundColor: ground }, style]}>
+    <View
+      style={[styles.badge, sharedStyle({ backgroundColor: ground }), style]}
+    >
       <Text variant="tag" color={ink} numeric maxFontSizeMultiplier={1.3}>
         {count > 99 ? '99+' : count}
       </Text>

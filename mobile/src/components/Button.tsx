@@ -6,6 +6,7 @@ import { BUTTON_LOOKS, type ButtonVariant } from './button-looks';
 import type { Icon } from './icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { sharedStyle } from './shared-style';
 
 export interface ButtonProps extends Omit<
   TouchableProps,
@@ -46,7 +47,7 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
-        { backgroundColor: ground },
+        sharedStyle({ backgroundColor: ground }),
         style,
       ]}
     >

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, shadows, space, tones, type Tone } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { sharedStyle } from './shared-style';
 
 interface Props {
   children: ReactNode;
@@ -36,7 +37,10 @@ export function Card({
     >
       {stripe && (
         <View
-          style={[styles.stripe, { backgroundColor: tones[stripe].bright }]}
+          style={[
+            styles.stripe,
+            sharedStyle({ backgroundColor: tones[stripe].bright }),
+          ]}
         />
       )}
       {title !== undefined && (

@@ -6,7 +6,7 @@ import { colors, sizes, space } from '../theme';
 import { Button } from './Button';
 import type { Icon } from './icon';
 import { IconButton } from './IconButton';
-import { layout } from './layout';
+import { columnFor, type ColumnWidth } from './layout';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -21,26 +21,24 @@ export interface HeaderAction {
   disabled?: boolean;
 }
 
-export interface HeaderProps {
+export interface HeaderProps extends ColumnWidth {
   title: string;
   subtitle?: string;
   /** False entries are skipped, so `isOwner && {…}` works. */
   actions?: readonly (HeaderAction | false | null | undefined)[];
-  /** The narrower column of a form. */
-  narrow?: boolean;
 }
 
 export function Header({
   title,
   subtitle,
   actions = [],
-  narrow,
   onBack,
+  ...width
 }: HeaderProps & { onBack?: () => void }): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.band, { paddingTop: top }]}>
-      <Row style={[layout.column, narrow && layout.narrow, styles.bar]}>
+      <Row style={[columnFor(width), styles.bar]}>
         {onBack && (
           <IconButton
             icon={ArrowLeft}

@@ -6,6 +6,7 @@ import type { ButtonProps } from './Button';
 import { BUTTON_LOOKS } from './button-looks';
 import type { Icon } from './icon';
 import { Touchable } from './Touchable';
+import { sharedStyle } from './shared-style';
 
 interface Props extends Omit<ButtonProps, 'busy' | 'compact'> {
   icon: Icon;
@@ -30,7 +31,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled || (needsConnection && !online)}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: ground }, style]}
+      style={[styles.button, sharedStyle({ backgroundColor: ground }), style]}
     >
       <Glyph size={22} color={ink} />
     </Touchable>

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
 import { NO_FIGURE } from '@coffee-cart/core/numbers';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '../theme';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -20,7 +21,9 @@ export function KeyValue({
 }: Props): ReactElement {
   return (
     <Row spread gap="lg">
-      <Text tone="muted">{label}</Text>
+      <Text tone="muted" style={styles.label}>
+        {label}
+      </Text>
       {children ?? (
         <Text variant="strong" tone={tone} align="right" selectable>
           {value || NO_FIGURE}
@@ -29,3 +32,5 @@ export function KeyValue({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexShrink: 0, maxWidth: '60%' } });

@@ -21,6 +21,8 @@ interface Props<T> extends Pick<
   renderItem: (item: T, index: number) => ReactElement | null;
   /** By default, the item's `id`. */
   keyOf?: (item: T, index: number) => string;
+  /** Redraws rows in place as a search changes them. Rows must hold no state. */
+  reuseRows?: boolean;
   /** Left out where the header is a whole page by itself. */
   empty?: EmptyStateProps;
   /** Scrolls with the rows: a search box, filters, a summary. */
@@ -28,6 +30,10 @@ interface Props<T> extends Pick<
   footer?: ReactNode;
 }
 
+/** About a screenful. */
+export const FIRST_ROWS = 10;
+
+const placeOf = (_: unknown, index: number): string => String(index);
 const idOf = (item: unknown): string => (item as { id: string }).id;
 
 /** A virtualised list. Put it in a `Screen` with `scroll={false}`. */
@@ -35,7 +41,8 @@ export function List<T>({
   query,
   items,
   renderItem,
-  keyOf = idOf,
+  reuseRows = false,
+  keyOf = reuseRows ? placeOf : idOf,
   empty,
   header,
   footer,
@@ -59,7 +66,7 @@ export function List<T>({
         )
       }
       refreshControl={useRefreshControl()}
-      initialNumToRender={10}
+      initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
+  /** Cuts a long title short, where buttons leave it little room. */
+  titleLines?: number;
   subtitle?: string | null;
   icon?: Icon;
   tone?: Tone;
@@ -34,6 +36,7 @@ interface Props {
 
 export function ListRow({
   title,
+  titleLines,
   subtitle,
   icon,
   tone,
@@ -53,7 +56,9 @@ export function ListRow({
       <Main {...rest} {...(onPress && { onPress })} style={styles.main}>
         {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
         <Stack grow gap="none" style={styles.words}>
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong" numberOfLines={titleLines}>
+            {title}
+          </Text>
           {subtitle ? (
             <Text variant="small" tone="muted">
               {subtitle}

@@ -8,6 +8,7 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { TONE_ICONS } from './tone-icon';
+import { sharedStyle } from './shared-style';
 
 interface Props {
   tone?: Tone;
@@ -31,7 +32,10 @@ export function Notice({
       gap="md"
       align="flex-start"
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: tones[tone].tint }]}
+      style={[
+        styles.notice,
+        sharedStyle({ backgroundColor: tones[tone].tint }),
+      ]}
     >
       <Glyph size={20} color={tones[tone].text} />
       <Stack grow gap="xs">

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space, tones, type Tone } from '../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
+import { sharedStyle } from './shared-style';
 
 interface Props {
   label: string;
@@ -21,11 +22,15 @@ export function Pill({
   const { text, tint, bright } = tones[tone];
   return (
     <View style={styles.hug}>
-      <View style={[styles.pill, { backgroundColor: tint }]}>
+      <View style={[styles.pill, sharedStyle({ backgroundColor: tint })]}>
         {Glyph ? (
           <Glyph size={14} color={text} />
         ) : (
-          dot && <View style={[styles.dot, { backgroundColor: bright }]} />
+          dot && (
+            <View
+              style={[styles.dot, sharedStyle({ backgroundColor: bright })]}
+            />
+          )
         )}
         <Text variant="tag" tone={tone}>
           {label}

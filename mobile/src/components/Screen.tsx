@@ -13,7 +13,7 @@ import { usePageTitle } from '../navigation/use-page-title';
 import { OfflineBanner } from '../offline/OfflineBanner';
 import { colors, shadows, space } from '../theme';
 import { Header, type HeaderProps } from './Header';
-import { layout } from './layout';
+import { columnFor, layout } from './layout';
 import { useRefreshControl } from './use-refresh-control';
 
 export interface ScreenProps extends HeaderProps {
@@ -22,15 +22,12 @@ export interface ScreenProps extends HeaderProps {
   scroll?: boolean;
   /** Stays under the content and above the keyboard. */
   footer?: ReactNode;
-  /** Lifts the cap on the column, for a wall of tiles. */
-  fullWidth?: boolean;
 }
 
 export function Screen({
   children,
   scroll = true,
   footer,
-  fullWidth,
   ...header
 }: ScreenProps): ReactElement {
   const { back } = useNav();
@@ -38,11 +35,7 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl();
   usePageTitle(header.title);
-  const column = [
-    layout.column,
-    header.narrow && layout.narrow,
-    fullWidth && layout.uncapped,
-  ];
+  const column = columnFor(header);
   return (
     <View
       style={[

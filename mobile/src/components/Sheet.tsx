@@ -52,12 +52,6 @@ export function Sheet({
             { paddingTop: top + space.xl },
           ]}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
           <View
             style={[
               styles.panel,
@@ -93,6 +87,13 @@ export function Sheet({
               </Stack>
             ) : null}
           </View>
+          {/* Last, so that the keyboard's focus starts in the panel. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
         </View>
       </KeyboardAvoidingView>
       <OverlayHost />
@@ -105,6 +106,7 @@ const styles = StyleSheet.create({
   place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', paddingBottom: space.xl },
   panel: {
+    zIndex: 1,
     flexShrink: 1,
     width: '100%',
     maxWidth: 520,

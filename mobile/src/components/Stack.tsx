@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { space } from '../theme';
+import { layout } from './layout';
+import { sharedStyle } from './shared-style';
 
 export interface StackProps extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -21,8 +23,11 @@ export function Stack({
     <View
       {...rest}
       style={[
-        { gap: gap === 'none' ? 0 : space[gap], alignItems: align },
-        grow && { flex: 1 },
+        sharedStyle({
+          gap: gap === 'none' ? 0 : space[gap],
+          alignItems: align,
+        }),
+        grow && layout.fill,
         style,
       ]}
     />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import {
   colors,
@@ -7,6 +7,7 @@ import {
   type TextVariant,
   type Tone,
 } from '../theme';
+import { sharedStyle } from './shared-style';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -20,7 +21,7 @@ interface Props extends TextProps {
 
 const variants = StyleSheet.create(typography);
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone,
   color,
@@ -35,19 +36,19 @@ export function Text({
       style={[
         variants[variant],
         styles.text,
-        (color ?? tone) !== undefined && {
-          color: color ?? (tone && tones[tone].text),
-        },
+        sharedStyle({
+          color: color ?? (tone ? tones[tone].text : colors.text),
+        }),
         align && styles[align],
         numeric && styles.numeric,
         style,
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
-  text: { color: colors.text, flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   numeric: { fontVariant: ['tabular-nums'] },

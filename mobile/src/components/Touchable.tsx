@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -11,6 +12,17 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** The web build presses only buttons on Space; a checkbox or tab should too. */
+const pressOnSpace = Platform.select({
+  web: {
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) (event.currentTarget as HTMLElement).click();
+    },
+  } as object,
+});
+
 /** The base of everything tappable: a role, and pressed and disabled looks. */
 export function Touchable({
   role = 'button',
@@ -21,6 +33,7 @@ export function Touchable({
   return (
     <Pressable
       {...rest}
+      {...(role !== 'button' && role !== 'link' && pressOnSpace)}
       role={role}
       disabled={disabled}
       style={({ pressed }) => [

@@ -1,4 +1,9 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { sizes, space } from '../theme';
 
 export function useIsWide(): boolean {
@@ -20,3 +25,19 @@ export const layout = StyleSheet.create({
   /** Room to scroll the last row clear of the raised camera button. */
   scrollEnd: { paddingBottom: space.xxl + space.sm },
 });
+
+export interface ColumnWidth {
+  /** The narrower column of a form. */
+  narrow?: boolean;
+  /** Lifts the cap on the column, for a wall of tiles. */
+  fullWidth?: boolean;
+}
+
+export const columnFor = ({
+  narrow,
+  fullWidth,
+}: ColumnWidth): StyleProp<ViewStyle> => [
+  layout.column,
+  narrow && layout.narrow,
+  fullWidth && layout.uncapped,
+];

@@ -9,6 +9,8 @@ export function restartApp(): void {
 
 export function setPageTitle(_title: string): void {}
 
+export function focusContent(): void {}
+
 /** Asks before a browser tab closes; returns how to stop asking. */
 export function guardPage(): () => void {
   return () => {};

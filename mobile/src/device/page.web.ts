@@ -10,6 +10,17 @@ export function setPageTitle(title: string): void {
   document.title = `${title} · Coffee Cart`;
 }
 
+/** Leaves the focus alone when it is already on a field, a slot or a dialog. */
+export function focusContent(): void {
+  const focused = document.activeElement;
+  if (
+    focused?.closest('main, [aria-modal]') &&
+    focused.getClientRects().length > 0
+  )
+    return;
+  document.querySelector('main')?.focus({ preventScroll: true });
+}
+
 export function guardPage(): () => void {
   const ask = (event: Event): void => event.preventDefault();
   window.addEventListener('beforeunload', ask);

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useMember } from '../auth/account';
 import { Boundary } from '../components/Boundary';
 import { useResumeUploads } from '../photos/uploads';
@@ -24,7 +25,8 @@ function BottomSlots(): ReactElement {
   return (
     <Tabs.Navigator
       {...SHARED}
-      backBehavior="history"
+      // A browser's Back retraces every step; a phone's visits each slot once.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_NAMES.flatMap((tab) =>

@@ -4,11 +4,12 @@ import {
   NavigationContainer,
   type ParamListBase,
 } from '@react-navigation/native';
-import { lazy, Suspense, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import type { Account } from '../auth/account';
 import { AccountProvider } from '../auth/AccountProvider';
+import { deferred } from '../components/deferred';
 import { layout, useIsWide } from '../components/layout';
 import { Loading } from '../components/Loading';
 import { useMemberData } from '../offline/member-data';
@@ -16,11 +17,11 @@ import { HomeProvider } from '../screens/home/HomeProvider';
 import { colors } from '../theme';
 import { linkingFor } from './linking';
 import { Navigator } from './Navigator';
+import { preloadScreen } from './registry';
 import { Sidebar } from './Sidebar';
 
-const Reminders = lazy(() => import('../reminders/Reminders'));
-
-const KeepReady = lazy(() => import('../offline/KeepReady'));
+const Reminders = deferred(() => import('../reminders/Reminders'), null);
+const KeepReady = deferred(() => import('../offline/KeepReady'), null);
 
 const THEME = {
   ...DefaultTheme,
@@ -34,6 +35,8 @@ const TITLE_SET_BY_SCREENS = { enabled: false };
 const NAVIGATOR = <Navigator />;
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
+
+export const preloadHome = (): Promise<void> => preloadScreen('Home');
 
 /** Everything that a signed-in member sees. */
 export default function Workspace({ member, business }: Account): ReactElement {
@@ -59,17 +62,15 @@ export default function Workspace({ member, business }: Account): ReactElement {
             {wide && (
               <Sidebar current={current} dispatch={navigationRef.dispatch} />
             )}
-            <View role="main" style={layout.fill}>
+            <View role="main" tabIndex={-1} style={layout.fill}>
               {NAVIGATOR}
             </View>
           </View>
         </HomeProvider>
         {/* Background work that fails must not take the screens with it. */}
         <ErrorBoundary fallback={null}>
-          <Suspense>
-            <Reminders />
-            <KeepReady />
-          </Suspense>
+          <Reminders />
+          <KeepReady />
         </ErrorBoundary>
       </NavigationContainer>
     </AccountProvider>

@@ -1,5 +1,5 @@
 import { admits, type Role } from '@coffee-cart/core/permissions';
-import { lazy, type ComponentType } from 'react';
+import { deferred, type Deferred } from '../components/deferred';
 import type { Area, ScreenEntry, Tile } from './area';
 import { AREAS } from './areas';
 import type { RouteName } from './routes';
@@ -7,7 +7,7 @@ import type { RouteName } from './routes';
 export interface RegisteredScreen {
   name: RouteName;
   path: string;
-  component: ComponentType;
+  component: Deferred<object>;
   area: Area;
 }
 
@@ -18,7 +18,7 @@ const SCREENS = AREAS.flatMap((area) =>
       path,
       audience,
       area,
-      component: lazy(load) as unknown as ComponentType,
+      component: deferred(load) as unknown as Deferred<object>,
     }),
   ),
 );
@@ -33,6 +33,15 @@ export function tilesFor(role: Role): Tile[] {
   return AREAS.flatMap(({ tile }) =>
     tile && open.has(tile.route) ? [tile] : [],
   );
+}
+
+export async function preloadScreen(route: RouteName): Promise<void> {
+  await SCREENS.find(({ name }) => name === route)?.component.preload();
+}
+
+/** One at a time, so that the screen in use keeps the connection. */
+export async function preloadScreens(role: Role): Promise<void> {
+  for (const { component } of screensFor(role)) await component.preload();
 }
 
 export function areaOf(route: string): Area | undefined {

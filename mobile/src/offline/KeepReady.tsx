@@ -5,7 +5,8 @@ import { eventsQuery } from '../api/events';
 import { inventoryQuery } from '../api/inventory';
 import { batchesQuery, drinksQuery, optionsQuery } from '../api/menu';
 import { queryClient } from '../api/query-client';
-import { useToday } from '../auth/account';
+import { useMember, useToday } from '../auth/account';
+import { preloadScreens } from '../navigation/registry';
 import { useOnline } from './connection';
 
 /** Long enough for the first screen to have the connection to itself. */
@@ -15,6 +16,7 @@ const REPEAT_MS = 30 * 60_000;
 /** Reads what a shift needs ahead of time, in case it starts with no signal. */
 export default function KeepReady(): null {
   const today = useToday();
+  const { role } = useMember();
   const online = useOnline();
   useEffect(() => {
     if (!online) return;
@@ -28,6 +30,7 @@ export default function KeepReady(): null {
       void queryClient.prefetchQuery(batchesQuery);
       void queryClient.prefetchQuery(optionsQuery);
       void queryClient.prefetchQuery(eventsQuery('upcoming'));
+      preloadScreens(role).catch(console.warn);
     };
     const first = setTimeout(readAhead, START_AFTER_MS);
     const later = setInterval(readAhead, REPEAT_MS);
@@ -35,6 +38,6 @@ export default function KeepReady(): null {
       clearTimeout(first);
       clearInterval(later);
     };
-  }, [today, online]);
+  }, [today, role, online]);
   return null;
 }

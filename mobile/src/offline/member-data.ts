@@ -1,27 +1,10 @@
 import type { Self } from '@coffee-cart/core/contracts/account';
 import { useEffect, useState } from 'react';
-import { onSignOut } from '../auth/session';
-import type { KeyValueStore } from '../device/key-value-store';
-import { openStore } from '../device/storage';
 import { watchConnection } from './connection';
 import { openDrafts } from './drafts';
+import { storeOf } from './member-stores';
 import { openOutbox } from './outbox';
 import { openSavedQueries } from './saved-queries';
-
-const storeOf = (
-  memberId: string,
-  part: 'queries' | 'drafts' | 'queue',
-): KeyValueStore => openStore(`${memberId}/${part}`);
-
-// Unsent work waits for its author's next sign-in, unless they can have none.
-onSignOut((ending, memberId) =>
-  Promise.all([
-    storeOf(memberId, 'queries').clear(),
-    (ending === 'signed-out' || ending === 'deactivated') &&
-      storeOf(memberId, 'drafts').clear(),
-    ending === 'deactivated' && storeOf(memberId, 'queue').clear(),
-  ]),
-);
 
 /** Opens what the device holds for a member; true once screens can use it. */
 export function useMemberData({ id, role }: Self): boolean {

@@ -22,7 +22,7 @@ import { WriteQueue } from './write-queue';
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 /** A run of taps ends in one refresh. */
-const REFRESH_AFTER_MS = 600;
+const REFRESH_AFTER_MS = 1500;
 
 interface Outbox {
   entries: readonly QueueEntry[];

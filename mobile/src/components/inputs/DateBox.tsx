@@ -1,12 +1,13 @@
 import { formatDate, type CalendarDate } from '@coffee-cart/core/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { lazy, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Boundary } from '../Boundary';
+import { deferred } from '../deferred';
 import { Sheet } from '../Sheet';
 import { ChoiceButton } from './ChoiceButton';
 import type { LabelProps } from './Labelled';
 
-const DateChooser = lazy(() => import('./DateChooser'));
+const DateChooser = deferred(() => import('./DateChooser'));
 
 export interface DateBoxProps extends LabelProps {
   value: CalendarDate | null | undefined;

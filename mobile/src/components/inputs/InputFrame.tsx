@@ -47,6 +47,8 @@ export function InputFrame({
       <TextInput
         placeholderTextColor={colors.muted}
         readOnly={disabled}
+        // It grows instead, which lets iOS keep it clear of the keyboard.
+        scrollEnabled={false}
         aria-invalid={invalid}
         {...input}
         onFocus={(event) => {

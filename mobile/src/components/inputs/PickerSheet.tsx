@@ -14,6 +14,7 @@ import { Sheet } from '../Sheet';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useFoundRows } from '../use-found-rows';
 
 export interface PickerSheetProps<T extends string> {
   title: string;
@@ -44,10 +45,10 @@ export function PickerSheet<T extends string>({
     () => createSearch(options, ({ label, detail }) => [label, detail]),
     [options],
   );
-  const found = search(query);
   const typed = query.trim();
   const isNew =
-    typed !== '' && !found.some(({ label }) => fold(label) === fold(typed));
+    typed !== '' &&
+    !search(query).some(({ label }) => fold(label) === fold(typed));
   const create = isNew ? `Add “${typed}”` : createLabel;
   const createButton = onCreate && create && (
     <Button
@@ -83,8 +84,8 @@ export function PickerSheet<T extends string>({
         />
       </View>
       <List
-        items={found}
-        keyOf={(option) => option.value}
+        items={useFoundRows(query, search)}
+        reuseRows
         contentContainerStyle={styles.rows}
         empty={{
           icon: SearchX,

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows, sizes, space } from '../../theme';
 import { Button } from '../Button';
@@ -7,24 +7,10 @@ import { Card } from '../Card';
 import { Text } from '../Text';
 import { dismissToast, type Toast } from './toast';
 
-const SHOWN_MS = 4000;
-const SHOWN_WITH_ACTION_MS = 8000;
-
 /** Taps pass through it, except on its action, so it never blocks the header. */
 export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const { message, tone = 'success', action } = toast;
   const { top } = useSafeAreaInsets();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const lingers = toast.action || toast.tone === 'danger';
-    const timer = setTimeout(
-      dismissToast,
-      lingers ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
-
   return (
     <View role="status" style={[styles.place, { top: top + space.sm }]}>
       <Card stripe={tone} style={styles.card}>

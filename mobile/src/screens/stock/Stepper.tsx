@@ -61,7 +61,7 @@ export function Stepper({ item, large = false }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // Wide enough that the buttons stay under the thumb as digits come and go.
-  figure: { minWidth: 60, maxWidth: 96 },
+  figure: { minWidth: 60 },
   largeFigure: { flex: 1 },
   largeButton: { width: 64, height: 64 },
 });

@@ -1,9 +1,9 @@
 import type { InventoryItem } from '@coffee-cart/core/contracts/inventory';
 import { stockState } from '@coffee-cart/core/stock';
 import Package from 'lucide-react-native/icons/package';
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useLevel } from '../../api/inventory';
+import { useLevel, type Level } from '../../api/inventory';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/use-nav';
@@ -21,8 +21,15 @@ interface Props {
   readAt: number;
 }
 
-export const StockRow = memo(function StockRow({ item: read, readAt }: Props) {
-  const { item, waiting } = useLevel(read, readAt);
+/** Split in two, so that a refresh redraws only the rows that it changed. */
+export function StockRow({ item, readAt }: Props): ReactElement {
+  return <LevelRow {...useLevel(item, readAt)} />;
+}
+
+const LevelRow = memo(function LevelRow({
+  item,
+  waiting,
+}: Level): ReactElement {
   const { open } = useNav();
   const online = useOnline();
   const roomy = useWindowDimensions().width >= ROOM_FOR_A_PICTURE;
@@ -32,6 +39,7 @@ export const StockRow = memo(function StockRow({ item: read, readAt }: Props) {
       card
       stripe={tone}
       title={item.name}
+      titleLines={3}
       leading={
         roomy && (
           <Thumbnail

@@ -3,19 +3,18 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useInventory } from '../../api/inventory';
 import { useIsOwner } from '../../auth/account';
-import { Chip } from '../../components/Chip';
-import { Chips } from '../../components/Chips';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { useFoundRows } from '../../components/use-found-rows';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
 import { categoryOptions } from './categories';
+import { StockFilters } from './StockFilters';
 import { StockRow } from './StockRow';
 import { useLowFilter } from './use-low-filter';
 
@@ -40,10 +39,13 @@ export default function StockScreen({
   const category = categories.some(({ value }) => value === chosen)
     ? chosen
     : ALL.value;
-  const query = useDeferredValue(typed);
-  const shown = search(query)
-    .filter(useLowFilter(lowOnly))
-    .filter((item) => !category || item.category === category);
+  const passesLowFilter = useLowFilter(lowOnly);
+  const shown = useFoundRows(typed, (text) =>
+    search(text).filter(
+      (item) =>
+        passesLowFilter(item) && (!category || item.category === category),
+    ),
+  );
 
   const add = {
     label: 'Add',
@@ -68,7 +70,7 @@ export default function StockScreen({
             message: 'Items appear here once an owner adds them.',
           };
     }
-    return lowOnly && !query && !category
+    return lowOnly && !typed && !category
       ? {
           icon: CircleCheck,
           tone: 'success',
@@ -86,22 +88,11 @@ export default function StockScreen({
   const filters = (
     <>
       <SearchBox label="Search stock" value={typed} onChange={setTyped} />
-      <Chips
-        scroll
-        label="Category"
-        options={categories}
-        value={category}
-        onChange={setCategory}
-        leading={
-          <Chip
-            icon={TriangleAlert}
-            label="Low stock"
-            selected={lowOnly}
-            onPress={() =>
-              open('Stock', lowOnly ? { show: undefined } : { show: 'low' })
-            }
-          />
-        }
+      <StockFilters
+        categories={categories}
+        category={category}
+        onCategory={setCategory}
+        lowOnly={lowOnly}
       />
     </>
   );
@@ -115,6 +106,7 @@ export default function StockScreen({
       <List
         query={inventory}
         items={shown}
+        reuseRows
         header={Boolean(items?.length) && filters}
         empty={whyEmpty()}
         renderItem={(item) => <StockRow item={item} readAt={dataUpdatedAt} />}
