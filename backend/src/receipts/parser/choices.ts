@@ -1,7 +1,8 @@
 import type { Cents } from './amounts';
 import type { Entry } from './entries';
-import { explains, hasName } from './goods';
+import { explains } from './goods';
 import { isSummary } from './labels';
+import { hasName } from './names';
 
 /** One way to read a row: as this amount, or (0) as no line. `doubt` is what it costs to believe. */
 interface Choice {

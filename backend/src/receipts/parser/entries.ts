@@ -8,6 +8,8 @@ import {
   type MoneyStyle,
 } from './amounts';
 import { isSummary, labelOf, type Label } from './labels';
+import { hasName } from './names';
+import { findProduct } from './quantities';
 import type { Row } from './rows';
 
 /** A printed row, with what it seems to say. */
@@ -86,9 +88,14 @@ function readEntry(row: Row, style: MoneyStyle, reachesColumn: boolean): Entry {
     [...amounts, ...doubted].flatMap((rival) => (rival ? [rival.cents] : [])),
   );
   if (amount) rivals.delete(amount.cents);
+  const words = text.slice(0, amount?.start);
+  const label = labelOf(words);
+  // A charge with a quantity and a rate is listed among the goods.
+  const isListed =
+    label === 'fee' && amount && findProduct(words, amount.cents);
   return {
     text,
-    label: labelOf(text.slice(0, amount?.start)),
+    label: isListed ? 'item' : label,
     amount,
     rivals: [...rivals],
     inColumn:
@@ -96,12 +103,52 @@ function readEntry(row: Row, style: MoneyStyle, reachesColumn: boolean): Entry {
   };
 }
 
+/** Where no known word marks a total, it is the row that repeats the sum of those above. */
+function withUnnamedTotal(entries: Entry[]): Entry[] {
+  const isTotal = ({ label, amount }: Entry) =>
+    amount && (label === 'total' || label === 'subtotal');
+  if (entries.some(isTotal)) return entries;
+  const priced = entries.filter(({ inColumn }) => inColumn);
+  let sum = 0;
+  const total = priced.find(({ amount }, above) => {
+    if (above > 1 && amount?.cents === sum) return true;
+    sum += amount?.cents ?? 0;
+    return false;
+  });
+  return entries.map((entry) =>
+    entry === total ? { ...entry, label: 'total' } : entry,
+  );
+}
+
+/** An invoice may print its totals side by side, each under its label. */
+function unstack(row: Row, above: Row | undefined, style: MoneyStyle): Row[] {
+  const labels = above?.boxes ?? [];
+  const isStacked =
+    labels.length > 1 &&
+    labels.length === row.boxes.length &&
+    labels.every(
+      ({ text }) =>
+        isSummary(labelOf(text)) && amountsIn(text, style).length === 0,
+    ) &&
+    row.boxes.every(({ text }) => !hasName(text));
+  return isStacked
+    ? row.boxes.map((box, index) => ({
+        boxes: [box],
+        text: `${labels[index]?.text}  ${box.text}`,
+      }))
+    : [row];
+}
+
 export function readEntries(rows: Row[]): Entry[] {
   const style = moneyStyleOf(rows.map((row) => row.text));
   const reachesColumn = columnTest(rows, style);
-  const entries = rows.map((row) => readEntry(row, style, reachesColumn(row)));
+  const entries = rows.flatMap((row, index) =>
+    unstack(row, rows[index - 1], style).map((part) =>
+      readEntry(part, style, reachesColumn(row)),
+    ),
+  );
   // A large total is often printed under its label, not beside it.
-  return entries.map((entry, index) => {
+  const relabelled = entries.map((entry, index) => {
     const above = entries[index - 1];
     const alone =
       entry.amount &&
@@ -115,4 +162,5 @@ export function readEntries(rows: Row[]): Entry[] {
       ? { ...entry, label: above.label }
       : entry;
   });
+  return withUnnamedTotal(relabelled);
 }

@@ -1,6 +1,7 @@
 import type { Cents } from './amounts';
 import type { Entry } from './entries';
 import { isHeading, isSummary } from './labels';
+import { describe, hasName, runsOn } from './names';
 import { findCount, findProduct, type Quantity } from './quantities';
 
 export interface Good {
@@ -8,14 +9,6 @@ export interface Good {
   qty: number;
   unitPrice?: number;
   total: Cents;
-}
-
-/** Words that go with figures and name nothing. */
-const MEASURE_WORDS =
-  /\b(each|[1l]itres?|liters?|per|for|net|qty|pcs?|lbs?|stk|eur|usd|gbp|sale|units?|tare|ctn|case|pkt|nos)\b/gi;
-
-export function hasName(text: string): boolean {
-  return /[a-z]{3}/i.test(text.replace(MEASURE_WORDS, ''));
 }
 
 const beforeAmount = ({ text, amount }: Entry): string =>
@@ -31,35 +24,6 @@ export function explains(
   return findProduct(detail.text, entry.amount.cents);
 }
 
-/** Takes out the figures, item code, marks and tax letters, and mends digits read for letters. */
-function describe(text: string, quantity: Quantity | undefined): string {
-  let name = ` ${text} `;
-  for (const figure of quantity?.printed ?? []) {
-    const literal = figure.replace('.', '\\.');
-    name = name.replace(
-      new RegExp(
-        `(?<=[\\s(@$£€x×])${literal}(?: ?(?:[x×]|lbs?|kg|pcs?|ea|cs)\\b)?(?=[\\s)@/])`,
-        'i',
-      ),
-      ' ',
-    );
-  }
-  return name
-    .replace(/\d{6,}(?: ?[A-Z]{1,2}\b)?|^\s*(?:[A-Z] +)?\d{4,}\b/g, ' ')
-    .replace(
-      /\([\s@$£€]*\)|\s(?:[@$£€]+|\/ ?(?:lb|kg|ea))(?=\s)|\s[x×]\s*$/gi,
-      ' ',
-    )
-    .replace(/(?<=\S) {2,}(?:[A-Z]{1,2}|\d+\.\d\d)\s*$/, '')
-    .replace(
-      /(?<=[A-Z]{2})0(?!\d)|(?<!\d)0(?=[A-Z]{2}|[a-z]{3})|0(?=Z\b)/g,
-      'O',
-    )
-    .replace(/(?<=[A-Za-z])1(?=[a-z])|(?<=[a-z]{2})1\b/g, 'l')
-    .replace(/\s+/g, ' ')
-    .replace(/^[\s*:>.-]+|[\s*:.-]+$/g, '');
-}
-
 const isName = (entry: Entry | undefined): entry is Entry =>
   entry !== undefined &&
   !entry.inColumn &&
@@ -73,6 +37,17 @@ function namesComeBelow(body: Entry[], bare: number[]): boolean {
   const nameBelow = (index: number): boolean =>
     isName(body[index + 1]) && !isSummary(body[index + 1]?.label ?? 'item');
   return bare.every(nameBelow) && !isName(body[first - 1]);
+}
+
+/** A fuel pump prints the litres above the row, and their price below it. */
+function splitAround(
+  above: Entry | undefined,
+  below: Entry | undefined,
+  total: Cents,
+): Quantity | undefined {
+  return above && below && /^\W*[\d.,]+ *\//.test(below.text)
+    ? findProduct(`${above.text}  ${below.text}`, total)
+    : undefined;
 }
 
 /** Gives each chosen amount its description and quantity, from its row and those around it. */
@@ -96,7 +71,8 @@ export function describeGoods(
         )
       : undefined;
     const name = nameRow?.text ?? own;
-    const details = [free(index - 1), free(index + 1)].filter(
+    const [above, below] = [free(index - 1), free(index + 1)];
+    const details = [above, below].filter(
       (row): row is Entry =>
         row !== undefined && !used.has(row) && !hasName(row.text),
     );
@@ -104,11 +80,43 @@ export function describeGoods(
     if (detail) used.add(detail);
     const beside =
       findProduct(detail?.text ?? '', total) ??
-      (nameRow && (findProduct(own, total) ?? findCount(own)));
+      (nameRow
+        ? (findProduct(own, total) ?? findCount(own))
+        : splitAround(above, below, total));
     const inName = beside
       ? undefined
       : (findProduct(name, total) ?? findCount(name));
     const { qty = 1, unitPrice } = (total > 0 && (beside ?? inName)) || {};
-    return { description: describe(name, inName), qty, unitPrice, total };
+
+    // A long name wraps onto the row above its figures, or the one below.
+    const parts = [describe(name, inName)];
+    if (!nameRow && isName(above) && runsOn(above.text))
+      parts.unshift(describe(above.text));
+    else if (nameRow && nameRow === above && runsOn(name))
+      parts.push(describe(own, beside));
+    else if (isName(below) && runsOn(parts.join()))
+      parts.push(describe(below.text));
+    const description = parts.join(' ').trim() || (total < 0 ? 'Discount' : '');
+    return { description, qty, unitPrice, total };
   });
+}
+
+/**
+ * The rows as they would be if the column held the price of one, as an online
+ * order's often does. Undefined when that would change nothing.
+ */
+export function extendPrices(entries: Entry[]): Entry[] | undefined {
+  const extended = entries.map((entry) => {
+    const { amount, label } = entry;
+    const text = beforeAmount(entry);
+    if (!amount || label !== 'item' || findProduct(text, amount.cents))
+      return entry;
+    const qty = findCount(text)?.qty ?? 1;
+    return qty > 1
+      ? { ...entry, amount: { ...amount, cents: amount.cents * qty } }
+      : entry;
+  });
+  return extended.some((entry, index) => entry !== entries[index])
+    ? extended
+    : undefined;
 }

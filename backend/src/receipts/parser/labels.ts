@@ -29,7 +29,7 @@ const blurred = (word: string): string =>
   [...word].map((letter) => `[${LOOKALIKES[letter] ?? letter}]`).join(' ?');
 
 const TOTAL = `(?:${blurred('total')}|\\btota\\b|\\botal\\b|\\bttl\\b|\\btl\\b|\\btot\\b)`;
-const TAX = String.raw`(?:\b(?:sales?|state|local|food)? ?t ?a\.? ?x(?:es|i|l)?|\b[ghpqs]st|\bvat|\b[ti]va|\bbtw|\bmwst|\bust|\bmoms|\bppn|\bpb1|\btps|\btvq)(?![a-z])`;
+const TAX = String.raw`(?:\b(?:sales?|state|local|food)? ?t ?a\.? ?x(?:es|i|l)?|\b[ghpqs]st|(?:\b|(?<=total))vat|\b[ti]va|\bbtw|\bmwst|\bust|\bmoms|\bppn|\bpb1|\btps|\btvq)(?![a-z])`;
 
 const words = (...patterns: string[]): RegExp => new RegExp(patterns.join('|'));
 
@@ -48,15 +48,16 @@ const LABELS: [Label, RegExp][] = [
     'subtotal',
     words(
       `${blurred('sub')}[ .-]*(${blurred('tot')}|ttl)`,
-      String.raw`ubtotal|sous.?total|zwischensumme|^\W*(amount|taxable|merchandise|goods|net ?sales)[\W\d]*$`,
+      String.raw`ubtotal|sous.?total|zwischensumme|imponib|\b(merchandise|goods|products?) ?total|^\W*(amount|taxable|merchandise|goods|net ?sales)[\W\d]*$`,
     ),
   ],
   [
     'subtotal',
     words(
-      String.raw`\b(ex(cl?|cluding)?|before|pre)\b\W*${TAX}|\bexcl|\bnetto\b|${TOTAL} ?(net|ht)\b`,
+      String.raw`\b(ex(cl?|cluding)?|before|pre)\b\W*${TAX}|\bexcl|\bnetto(\b|betrag|summe|wert)|${TOTAL} ?(net|ht)\b`,
     ),
   ],
+  ['tax', words(String.raw`includes ?${TAX}|^${TAX} ?included`)],
   [
     'total',
     words(
@@ -82,7 +83,13 @@ const LABELS: [Label, RegExp][] = [
     words(
       TOTAL,
       String.raw`(amount|amt|bal(ance)?) ?(due|payable)|\bto ?pay\b|^\W*(${blurred('balance')}|bal|due|nett?)\W*$`,
-      String.raw`\bsumme\b|gesamt|zu ?zahlen|totaal|te ?betalen|a ?payer|jumlah`,
+      String.raw`\bsumme\b|gesamt|(rechnungs|end|zahl)betrag|zu ?zahlen|totaal|te ?betalen|a ?payer|jumlah`,
+    ),
+  ],
+  [
+    'fee',
+    words(
+      String.raw`\btip\b|gratuity|s(er)?v(i?ce?)?\.? ?ch|surcharge|^\W*service\W*$|\b(delivery|shipping|freight)\b`,
     ),
   ],
   [
@@ -93,15 +100,9 @@ const LABELS: [Label, RegExp][] = [
     ),
   ],
   [
-    'fee',
-    words(
-      String.raw`\btip\b|gratuity|s(er)?v(i?ce?)?\.? ?ch|surcharge|^\W*service\W*$|\b(delivery|shipping|freight)\b`,
-    ),
-  ],
-  [
     'discount',
     words(
-      String.raw`\bdisc(ount|\b)|coupon|\bcpn|\bpromo|saving|\bvoid|rebate|voucher|% ?off|\brabatt|remise|korting|descuento`,
+      String.raw`\bdisc(ount|\b)|coupon|\bcpn|\bpromo|saving|\bvoid|rebate|voucher|% ?off|\brabatt|remise|korting|descuento|sconto`,
     ),
   ],
 ];
@@ -122,7 +123,7 @@ const HEADINGS =
 /** The column headings of an invoice. */
 export function isHeading(text: string): boolean {
   return (
-    !/\d\d/.test(text) &&
+    !/\d\d|:$/.test(text) &&
     ((text.match(HEADINGS)?.length ?? 0) >= 2 || /^descr/i.test(text))
   );
 }

@@ -352,3 +352,86 @@ test.each([
 ])('the date in "%s" (month first: %s) is %s', (print, monthFirst, date) => {
   expect(read(print, { ...HINTS, monthFirst }).date).toBe(date);
 });
+
+describe('orders and invoices', () => {
+  test('a column of unit prices is multiplied out, and a long name is joined', () => {
+    expect(
+      read(`
+Items Ordered                                  Price
+2 of: Vanilla Syrup, 750 ml Bottle with       $18.99
+Pump
+Sold by: Barista Goods
+1 of: Paper Hot Cups                          $24.99
+Payment Method:         Item(s) Subtotal:     $62.97
+Visa ending in 4417     Shipping:              $5.99
+                        Estimated tax:         $5.69
+                        Grand Total:          $74.65`),
+    ).toMatchObject({
+      subtotal: '62.97',
+      tax: '5.69',
+      total: '74.65',
+      lines: [
+        'Vanilla Syrup, 750 ml Bottle with Pump | 2 × 18.99 = 37.98',
+        'Paper Hot Cups | 1 × 24.99 = 24.99',
+      ],
+    });
+  });
+
+  test('codes and units are left out of names, and totals may stand side by side', () => {
+    expect(
+      read(`
+ORDERED  U/M  ITEM      DESCRIPTION        PRICE  EXTENDED
+  5,000  EA   S-20105   Hot cups           0.042    210.00
+      1  EA   S-1       Delivery charge    7.50       7.50
+      SUB-TOTAL         SALES TAX               AMOUNT DUE
+         217.50             17.40                   234.90`),
+    ).toMatchObject({
+      subtotal: '217.5',
+      tax: '17.4',
+      total: '234.9',
+      lines: [
+        'Hot cups | 5000 × 0.042 = 210',
+        'S-1 Delivery charge | 1 × 7.5 = 7.5',
+      ],
+    });
+  });
+
+  test('a name is found above a code and captioned figures', () => {
+    expect(
+      read(`
+Chai Concentrate
+Item #: 544CHAI64
+Qty: 2      Price: $29.99 each     $59.98
+            Subtotal:              $59.98
+            State 6%                $3.60
+            County 2%               $1.20
+            Total:                 $64.78`),
+    ).toMatchObject({
+      tax: '4.8',
+      lines: ['Chai Concentrate | 2 × 29.99 = 59.98'],
+    });
+  });
+
+  test('a total in unknown words is found by the sum, and tax in a table of rates', () => {
+    expect(
+      read(`
+Maito                        10,50
+Kahvi                        24,00
+Sokeri                        2,10
+Maksettava                   36,60
+Kortti                       36,60
+5%       12,00     0,60      12,60
+20%      20,00     4,00      24,00`),
+    ).toMatchObject({ total: '36.6', tax: '4.6', lines: { length: 3 } });
+  });
+
+  test('fuel has its litres above and their price below', () => {
+    expect(
+      read(`
+10.00 litre Pump 2
+Diesel                 15.90
+1.590 /litre
+Total                  15.90`).lines,
+    ).toEqual(['Diesel | 10 × 1.59 = 15.9']);
+  });
+});

@@ -10,7 +10,7 @@ import type { Cents } from './amounts';
 import { chosenAmounts, sumsAbove } from './choices';
 import { findDate, type DateHints } from './dates';
 import { readEntries, type Entry } from './entries';
-import { describeGoods, type Good } from './goods';
+import { describeGoods, extendPrices, type Good } from './goods';
 import { isHeading, isSummary } from './labels';
 import { groupRows } from './rows';
 import { expectedSums, readTotals, type Totals } from './totals';
@@ -24,6 +24,7 @@ interface Interpretation {
 /** Curled paper lifts or drops the prices against their names, by up to half a row. */
 const LIFTS = [0, -0.5, 0.5];
 const LIFT_DOUBT = 0.7;
+const UNIT_PRICES_DOUBT = 1;
 /** The goods end at one of the first few rows that look like totals. */
 const MOST_ENDINGS = 8;
 
@@ -35,7 +36,10 @@ function couldEndGoods({ label, amount, text }: Entry): boolean {
 }
 
 /** Tries each place where the goods could end, and each way to make them add up. */
-function* interpret(entries: Entry[]): Generator<Interpretation> {
+function* interpret(
+  entries: Entry[],
+  doubt: number,
+): Generator<Interpretation> {
   let passed = 0;
   for (const [end, sums] of sumsAbove(entries)) {
     const entry = entries[end];
@@ -58,6 +62,7 @@ function* interpret(entries: Entry[]): Generator<Interpretation> {
         totals,
         score:
           proof -
+          doubt -
           selection.doubt +
           totals.support / 2 -
           passed * 0.4 +
@@ -93,12 +98,14 @@ function toLine({ description, qty, unitPrice, total }: Good): LineFigures {
  * what each row is; the receipt's own arithmetic chooses between readings.
  */
 export function parseReceipt(boxes: TextBox[], hints: DateHints): Extraction {
-  const [best] = LIFTS.flatMap((lift) =>
-    [...interpret(readEntries(groupRows(boxes, lift)))].map((reading) => ({
-      ...reading,
-      score: reading.score - (lift === 0 ? 0 : LIFT_DOUBT),
-    })),
-  ).sort((a, b) => b.score - a.score);
+  const [best] = LIFTS.flatMap((lift) => {
+    const entries = readEntries(groupRows(boxes, lift));
+    const doubt = lift === 0 ? 0 : LIFT_DOUBT;
+    return [
+      ...interpret(entries, doubt),
+      ...interpret(extendPrices(entries) ?? [], doubt + UNIT_PRICES_DOUBT),
+    ];
+  }).sort((a, b) => b.score - a.score);
   return {
     date: findDate(
       groupRows(boxes).map((row) => row.text),

@@ -15,7 +15,7 @@ const MOST_QUANTITY = 10_000;
 /** `1,250` is one and a quarter, or over a thousand. */
 function valuesOf(figure: string): number[] {
   const decimal = Number(figure.replace(' ', '').replace(',', '.'));
-  return /[.,]\d{3}$/.test(figure)
+  return /^[1-9].*[.,]\d{3}$/.test(figure)
     ? [decimal, Number(figure.replace(/\D/g, ''))]
     : [decimal];
 }
@@ -67,8 +67,9 @@ export function findProduct(text: string, total: Cents): Quantity | undefined {
 
 const COUNTS = [
   /(?<![\d.,])(\d{1,3}) ?(?:@|at\b) ?\d+ ?(?:\/|for)/i,
-  /\bqty\W{0,3}(\d{1,3})\b(?![.,]\d)/i,
-  /^(?:\d{5,} +)?([1-9]\d?)(?: ?[x×] ?| {1,2})(?!(?:oz|lbs?|kg|gal|ct|pk|in|ml|l|g)\b|%)(?=[^\d\s]|\d+\D)/i,
+  /\b(?:qty|quantity)\W{0,3}(\d{1,3})\b(?![.,]\d)/i,
+  /^(\d{1,3}) ?of ?:/i,
+  /^(?:\d{5,} +)?([1-9]\d?)(?: ?[x×@] ?| {1,2})(?!(?:oz|lbs?|kg|gal|ct|pk|in|ml|l|g)\b|%)(?=[^\d\s]|\d+\D)/i,
   /(?:^|[ )])[x×] ?([1-9]\d?)\s*$/i,
   / {2}([1-9]\d?)(?: ?[x×])?\s*$/i,
 ];

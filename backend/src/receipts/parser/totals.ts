@@ -36,15 +36,27 @@ function adjustmentsOf(summary: Entry[]): Adjustment[] {
     rounding: [1, -1],
   };
   let all: Adjustment[] = [{ cents: 0, tax: 0, rows: 0 }];
+  // Between the subtotal and the total, a row of any name may count.
+  const totalAt = summary.findIndex(({ label }) => label === 'total');
   const rows = summary.filter(
-    ({ label, amount }) => signs[label] && amount?.cents,
+    ({ label, amount, inColumn }, index) =>
+      amount?.cents &&
+      (signs[label] ??
+        (label === 'item' &&
+          inColumn &&
+          index < totalAt &&
+          summary[0]?.label === 'subtotal')),
   );
-  for (const { label, amount } of rows.slice(0, MOST_ADJUSTMENTS)) {
-    const size = Math.abs(amount?.cents ?? 0);
-    const added = (signs[label] ?? []).flatMap((sign) =>
+  for (const { label, amount, text } of rows.slice(0, MOST_ADJUSTMENTS)) {
+    const printed = amount?.cents ?? 0;
+    const size = Math.abs(printed);
+    const isTax =
+      label === 'tax' ||
+      (label === 'item' && printed > 0 && text.includes('%'));
+    const added = (signs[label] ?? [Math.sign(printed)]).flatMap((sign) =>
       all.map(({ cents, tax, rows }) => ({
         cents: cents + sign * size,
-        tax: tax + (label === 'tax' ? size : 0),
+        tax: tax + (isTax ? size : 0),
         rows: rows + 1,
       })),
     );
@@ -152,10 +164,36 @@ export function readTotals(summary: Entry[], goods: Cents): Totals {
     subtotal: subtotalOf(summary, goods, best.total),
     tax:
       addedTax ||
+      taxByRate(summary) ||
       (confirmed ? unreadTax : undefined) ||
       amountsOf(summary, 'tax').find(isTax) ||
       unreadTax,
   };
+}
+
+/** A table of rates gives each one's tax beside the net or gross that it is a share of. */
+function taxByRate(summary: Entry[]): Cents {
+  const taxes = new Map<number, Cents>();
+  for (const { text, amount, rivals } of summary) {
+    const rate = Number(
+      /(\d\d?(?:[.,]\d+)?) ?%/.exec(text)?.[1]?.replace(',', '.'),
+    );
+    const figures = [amount?.cents ?? 0, ...rivals];
+    const tax = figures.find((part) =>
+      figures.some(
+        (base) =>
+          part > 1 &&
+          [100, 100 + rate].some(
+            (whole) => Math.abs((base * rate) / whole - part) <= 1,
+          ),
+      ),
+    );
+    if (rate > 0 && rivals.length > 0 && !taxes.get(rate))
+      taxes.set(rate, tax ?? 0);
+  }
+  // With one rate unreadable, the rest would pass for the whole tax.
+  const parts = [...taxes.values()];
+  return parts.includes(0) ? 0 : parts.reduce((a, b) => a + b, 0);
 }
 
 /** A subtotal is what the lines come to. One that leaves out tax which the prices include is not. */

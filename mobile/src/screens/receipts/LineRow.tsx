@@ -1,33 +1,46 @@
+import type { Ingredient } from '@coffee-cart/core/contracts/inventory';
 import { formatQuantity } from '@coffee-cart/core/numbers';
 import type { ReactElement } from 'react';
 import { useEquipmentList } from '../../api/equipment';
 import { useInventory } from '../../api/inventory';
-import { useBusiness, useMoney } from '../../auth/account';
+import { useMoney } from '../../auth/account';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { effectOf, type Line } from './line-effect';
+import { useLineEffect, type Line, type OnReceipt } from './line-effect';
 
 interface Props {
   line: Line;
+  receipt: OnReceipt;
   appliesToStock: boolean;
   onPress: () => void;
 }
 
+function StockEffect({
+  line,
+  item,
+  receipt,
+}: Pick<Props, 'line' | 'receipt'> & { item: Ingredient }): ReactElement {
+  const { text, tone, jump } = useLineEffect(line, item, receipt);
+  return (
+    <Text variant="label" tone={tone}>
+      {`${item.name}: ${text}${jump ? '. Check this cost' : ''}`}
+    </Text>
+  );
+}
+
 export function LineRow({
   line,
+  receipt,
   appliesToStock,
   onPress,
 }: Props): ReactElement {
   const { money, unitCost } = useMoney();
-  const { currency } = useBusiness();
   const item = useInventory().data?.find(
     ({ id }) => id === line.inventoryItemId,
   );
   const machine = useEquipmentList().data?.find(
     ({ id }) => id === line.equipmentId,
   );
-  const effect =
-    item && appliesToStock ? effectOf(line, item, currency) : undefined;
   return (
     <ListRow
       title={line.description || 'No description'}
@@ -43,11 +56,12 @@ export function LineRow({
       }
       onPress={onPress}
     >
-      {item && (
-        <Text variant="label" tone={effect?.tone ?? 'muted'}>
-          {effect
-            ? `${item.name}: ${effect.text}${effect.jump ? '. Check this cost' : ''}`
-            : item.name}
+      {item && appliesToStock && (
+        <StockEffect line={line} item={item} receipt={receipt} />
+      )}
+      {item && !appliesToStock && (
+        <Text variant="label" tone="muted">
+          {item.name}
         </Text>
       )}
       {machine && (

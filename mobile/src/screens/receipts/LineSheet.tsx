@@ -12,7 +12,7 @@ import { NumberField } from '../../components/form/NumberField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { useSaveForm } from '../../components/form/use-save-form';
-import type { Line } from './line-effect';
+import type { Line, OnReceipt } from './line-effect';
 import { figuresOf, toLine, toValues, type LineValues } from './line-values';
 import { ItemFields, MachineFields } from './LinkFields';
 
@@ -25,6 +25,7 @@ const LINKS = [
 interface Props {
   /** None for a new line. */
   line?: Line;
+  receipt: OnReceipt;
   onDone: (line: Line) => void;
   onRemove: () => void;
   onClose: () => void;
@@ -32,6 +33,7 @@ interface Props {
 
 export function LineSheet({
   line,
+  receipt,
   onDone,
   onRemove,
   onClose,
@@ -113,7 +115,7 @@ export function LineSheet({
             segmented
             options={LINKS}
           />
-          {link === 'item' && <ItemFields form={form} />}
+          {link === 'item' && <ItemFields form={form} receipt={receipt} />}
           {link === 'machine' && <MachineFields form={form} />}
         </>
       )}

@@ -1,18 +1,18 @@
+import type { Ingredient } from '@coffee-cart/core/contracts/inventory';
 import type { EquipmentUse } from '@coffee-cart/core/contracts/receipts';
-import { usualPack } from '@coffee-cart/core/receipts';
+import { purchaseOf, usualPack } from '@coffee-cart/core/receipts';
 import { unitLabel, unitsFor } from '@coffee-cart/core/units';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useEquipmentList } from '../../api/equipment';
 import { useInventory } from '../../api/inventory';
-import { useBusiness } from '../../auth/account';
 import { Columns } from '../../components/Columns';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { NumberField } from '../../components/form/NumberField';
 import { PickerField } from '../../components/form/PickerField';
 import { SelectField } from '../../components/form/SelectField';
 import { Notice } from '../../components/Notice';
-import { effectOf } from './line-effect';
+import { useLineEffect, type Line, type OnReceipt } from './line-effect';
 import { toLine, type LineValues } from './line-values';
 
 interface Props {
@@ -27,14 +27,32 @@ const toOption = ({
   name: string;
 }): { value: string; label: string } => ({ value: id, label: name });
 
+function EffectNotice({
+  line,
+  item,
+  receipt,
+}: {
+  line: Line;
+  item: Ingredient;
+  receipt: OnReceipt;
+}): ReactElement {
+  const { text, tone, jump } = useLineEffect(line, item, receipt);
+  return (
+    <Notice
+      tone={tone}
+      title={text}
+      message={jump && `${jump} Check what one holds.`}
+    />
+  );
+}
+
 export function ItemFields({
   form: { control, setValue },
-}: Props): ReactElement {
+  receipt,
+}: Props & { receipt: OnReceipt }): ReactElement {
   const items = useInventory().data ?? [];
-  const { currency } = useBusiness();
   const line = toLine(useWatch({ control }) as LineValues);
   const item = items.find(({ id }) => id === line.inventoryItemId);
-  const effect = item && line.pack && effectOf(line, item, currency);
 
   function suggestPack(id: string | null): void {
     const chosen = items.find((each) => each.id === id);
@@ -54,7 +72,7 @@ export function ItemFields({
         options={items.map(toOption)}
         onChanged={suggestPack}
         validate={() =>
-          effect?.tone === 'danger'
+          item && line.pack && purchaseOf(line, item).problem
             ? 'This line cannot be added to it'
             : undefined
         }
@@ -79,12 +97,8 @@ export function ItemFields({
           />
         </Columns>
       )}
-      {effect && (
-        <Notice
-          tone={effect.tone}
-          title={effect.text}
-          message={effect.jump && `${effect.jump} Check what one holds.`}
-        />
+      {item && line.pack && (
+        <EffectNotice line={line} item={item} receipt={receipt} />
       )}
     </>
   );

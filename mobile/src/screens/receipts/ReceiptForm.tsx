@@ -83,7 +83,7 @@ export function ReceiptForm({ receipt, onReadAgain }: Props): ReactElement {
           {!wide && photoKey && (
             <ReceiptPhoto photoKey={photoKey} style={styles.photoAbove} />
           )}
-          <ReceiptLines control={control} />
+          <ReceiptLines control={control} receiptId={receipt?.id} />
           <SumWarning control={control} />
           <Columns>
             <MoneyField

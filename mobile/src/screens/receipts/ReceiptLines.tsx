@@ -18,12 +18,19 @@ interface Props {
   control: Control<ReceiptValues>;
 }
 
-export function ReceiptLines({ control }: Props): ReactElement {
+export function ReceiptLines({
+  control,
+  receiptId,
+}: Props & { receiptId?: string }): ReactElement {
   const { value: lines, onChange } = useController({
     control,
     name: 'lines',
   }).field;
-  const appliesToStock = useWatch({ control, name: 'applyToStock' });
+  const [appliesToStock, date] = useWatch({
+    control,
+    name: ['applyToStock', 'date'],
+  });
+  const receipt = { id: receiptId, date };
   /** The index of the line in the sheet; one past the end for a new line. */
   const [editing, setEditing] = useState<number | null>(null);
 
@@ -51,6 +58,7 @@ export function ReceiptLines({ control }: Props): ReactElement {
               {index > 0 && <Divider />}
               <LineRow
                 line={line}
+                receipt={receipt}
                 appliesToStock={appliesToStock}
                 onPress={() => setEditing(index)}
               />
@@ -66,6 +74,7 @@ export function ReceiptLines({ control }: Props): ReactElement {
       {editing !== null && (
         <LineSheet
           line={lines[editing]}
+          receipt={receipt}
           onDone={(line) => replace(editing, line)}
           onRemove={() => replace(editing)}
           onClose={() => setEditing(null)}

@@ -58,6 +58,7 @@ const review = (receipt: object, replies = {}) =>
     replies: {
       'GET /receipts/:id': receipt,
       'GET /inventory': page([milk]),
+      'GET /inventory/:id/prices': page([]),
       'GET /equipment': page([{ id: 'machine', name: 'Espresso machine' }]),
       'GET /vendors': page([]),
       [SAVE]: { ...read, costChanges: [] },
@@ -129,7 +130,7 @@ test('a cost that moves more than threefold is saved only once confirmed', async
   await press('Save receipt');
   expect(
     await screen.findByText(
-      /Whole milk would go from \$0\.00106\/ml to \$0\.000264\/ml/,
+      /Whole milk is \$0\.000264\/ml here, against \$0\.00106\/ml now/,
     ),
   ).toBeOnTheScreen();
   await press('Go back');
@@ -137,6 +138,21 @@ test('a cost that moves more than threefold is saved only once confirmed', async
   await press('Save receipt');
   await press('Save anyway');
   await waitFor(() => expect(server.sent(SAVE)).toHaveLength(1));
+});
+
+test('a receipt older than the latest price says that the cost stays', async () => {
+  await review(read, {
+    'GET /inventory/:id/prices': page([
+      { date: '2999-01-01', receiptId: null },
+    ]),
+  });
+  await press(/MILK/);
+  await press('Stock', 'radio');
+  await press(/^Stock item/);
+  await press('Whole milk');
+  expect(
+    await screen.findByText(/A later price stays its cost/),
+  ).toBeOnTheScreen();
 });
 
 test('a discount is typed without a minus, and counts against the sum', async () => {
