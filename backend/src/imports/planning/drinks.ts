@@ -86,7 +86,7 @@ function mergeSizes(
     if (!size) sizes.push((size = { name: '' }));
     if (name && !size.name) {
       size.name = name;
-      changes.push({ label: 'Size', from: null, to: name });
+      changes.push({ label: 'New size', from: null, to: name });
     }
     const found = difference(values, size, {
       price: asNumber(servingName('Price', size.name), (price) =>

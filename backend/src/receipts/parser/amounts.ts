@@ -18,7 +18,7 @@ const END = String.raw`(?!\d| ?%|[.,/:-]\d|[O0]?Z\b|(?:kg|lb|oz|ml)\b)(?<after>-
 
 const PATTERNS: Record<MoneyStyle, RegExp> = {
   decimal: new RegExp(
-    String.raw`${SIGN}${START}(?<whole>[1-9]\d{0,2}(?:[,.']\d{3})+|\d{1,6}|(?<![\w.]|\d ))(?: ?\. ?|,|, (?=\d\d\b))(?<part>\d\d)${END}`,
+    String.raw`${SIGN}${START}(?<whole>[1-9]\d{0,2}(?:[,.']\d{3})+|\d{1,6}|(?<![\w.]|\d ))(?: ?\. {0,2}|,|, (?=\d\d\b))(?<part>\d\d)${END}`,
     'gi',
   ),
   whole: new RegExp(
@@ -71,10 +71,13 @@ export function findAmounts(text: string, style: MoneyStyle): Amount[] {
   });
 }
 
-/** A price at the end of a row whose decimal mark faded: `21 20`, `7:61`, `120`. */
+/**
+ * A price at the end of a row whose decimal mark faded (`21 20`, `7:61`, `120`),
+ * or whose tax letter was read as a digit (`1.302`).
+ */
 export function findFadedAmount(text: string): Amount | undefined {
   const match =
-    /(?<= {2})[$£€S]?(\d{1,3})[ :;·'-]?(\d\d)(?: {1,2}[A-Z*]{1,3})?$/.exec(
+    /(?<= {2})[$£€S]?(\d{1,3})(?:[ :;·'-]?|[.,](?=\d{3}$))(\d\d)(?: {1,2}[A-Z*]{1,3}|(?<=[.,]\d\d)\d)?$/.exec(
       text,
     );
   if (!match) return undefined;

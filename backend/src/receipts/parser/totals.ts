@@ -27,6 +27,15 @@ interface Adjustment {
   rows: number;
 }
 
+/** Just above the total, a row that would pass for goods elsewhere adjusts it. */
+function asAdjustment(entry: Entry): Entry {
+  const { label, amount, text } = entry;
+  if (label !== 'item' || !amount) return entry;
+  if (amount.cents < 0) return { ...entry, label: 'discount' };
+  if (/fee|charge|deposit/i.test(text)) return { ...entry, label: 'fee' };
+  return text.includes('%') ? { ...entry, label: 'tax' } : entry;
+}
+
 /** Everything that tax, fees, discounts and rounding could add: any of them may be inside the prices already. */
 function adjustmentsOf(summary: Entry[]): Adjustment[] {
   const signs: Partial<Record<Label, number[]>> = {
@@ -36,27 +45,16 @@ function adjustmentsOf(summary: Entry[]): Adjustment[] {
     rounding: [1, -1],
   };
   let all: Adjustment[] = [{ cents: 0, tax: 0, rows: 0 }];
-  // Between the subtotal and the total, a row of any name may count.
   const totalAt = summary.findIndex(({ label }) => label === 'total');
-  const rows = summary.filter(
-    ({ label, amount, inColumn }, index) =>
-      amount?.cents &&
-      (signs[label] ??
-        (label === 'item' &&
-          inColumn &&
-          index < totalAt &&
-          summary[0]?.label === 'subtotal')),
-  );
-  for (const { label, amount, text } of rows.slice(0, MOST_ADJUSTMENTS)) {
-    const printed = amount?.cents ?? 0;
-    const size = Math.abs(printed);
-    const isTax =
-      label === 'tax' ||
-      (label === 'item' && printed > 0 && text.includes('%'));
-    const added = (signs[label] ?? [Math.sign(printed)]).flatMap((sign) =>
+  const rows = summary
+    .map((entry, index) => (index < totalAt ? asAdjustment(entry) : entry))
+    .filter(({ label, amount }) => signs[label] && amount?.cents);
+  for (const { label, amount } of rows.slice(0, MOST_ADJUSTMENTS)) {
+    const size = Math.abs(amount?.cents ?? 0);
+    const added = (signs[label] ?? []).flatMap((sign) =>
       all.map(({ cents, tax, rows }) => ({
         cents: cents + sign * size,
-        tax: tax + (isTax ? size : 0),
+        tax: tax + (label === 'tax' ? size : 0),
         rows: rows + 1,
       })),
     );

@@ -64,8 +64,8 @@ export function ConfirmImport({
   const { noun } = IMPORTS[request.kind];
   const { counts, questions } = preview;
   const changes = counts.create + counts.update;
-  const isAsking = questions.some(({ answer }) => answer === null);
-  const canSave = !isAsking && changes > 0;
+  const open = questions.filter(({ answer }) => answer === null).length;
+  const canSave = open === 0 && changes > 0;
   const nothing =
     counts.error > 0 || counts.unchanged === 0
       ? 'Nothing to import'
@@ -83,7 +83,7 @@ export function ConfirmImport({
       )}
       <Button
         needsConnection
-        label={isAsking ? 'Answer the question above' : label}
+        label={open > 0 ? `Answer ${countOf(open, 'question')} above` : label}
         busy={isStale}
         disabled={!canSave || (counts.error > 0 && !skipErrors)}
         onPress={() => save.mutate()}

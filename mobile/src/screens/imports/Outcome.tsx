@@ -20,12 +20,6 @@ export function Outcome({ preview, filter, onFilter }: Props): ReactElement {
   const { counts, newVendors, costChanges } = preview;
   return (
     <>
-      <CostChanges changes={costChanges} />
-      {newVendors.length > 0 && (
-        <Notice
-          message={`Also adds ${listNames(newVendors)} to your vendors.`}
-        />
-      )}
       <Chips<ImportAction | 'all'>
         scroll
         label="Show"
@@ -41,6 +35,16 @@ export function Outcome({ preview, filter, onFilter }: Props): ReactElement {
           ),
         ]}
       />
+      {filter === 'all' && (
+        <>
+          <CostChanges changes={costChanges} />
+          {newVendors.length > 0 && (
+            <Notice
+              message={`Also adds ${listNames(newVendors)} to your vendors.`}
+            />
+          )}
+        </>
+      )}
     </>
   );
 }

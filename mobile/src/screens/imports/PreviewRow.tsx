@@ -3,8 +3,10 @@ import type {
   ImportRow,
 } from '@coffee-cart/core/contracts/imports';
 import { memo, type ReactElement } from 'react';
-import { ListRow } from '../../components/ListRow';
+import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { Tone } from '../../theme';
 import { ACTIONS } from './kinds';
@@ -28,25 +30,30 @@ export const PreviewRow = memo(function PreviewRow({
     : ACTIONS[action];
   const said = changes.length === 0 && detail;
   return (
-    <ListRow
-      card
-      stripe={tone}
-      title={title || 'No name'}
-      subtitle={said ? `Row ${row.row} · ${said}` : `Row ${row.row}`}
-      trailing={<Pill label={label} tone={tone} />}
-    >
-      {changes.map(({ label: what, from, to }) => (
-        <Text key={`${what} ${to}`} variant="small">
-          {what}: {from === null ? to : `${from} → ${to}`}
-        </Text>
-      ))}
-      {problemLines(errors, 'danger')}
-      {problemLines(warnings, 'warning')}
-      {isHeldBack && (
-        <Text variant="small" tone="muted">
-          Another row of this recipe has an error.
-        </Text>
-      )}
-    </ListRow>
+    <Card stripe={tone}>
+      <Stack gap="xs">
+        <Row gap="md" align="flex-start">
+          <Stack grow gap="none">
+            <Text variant="strong">{title || 'No name'}</Text>
+            <Text variant="small" tone="muted">
+              {said ? `Row ${row.row} · ${said}` : `Row ${row.row}`}
+            </Text>
+          </Stack>
+          <Pill label={label} tone={tone} />
+        </Row>
+        {changes.map(({ label: what, from, to }) => (
+          <Text key={`${what} ${to}`} variant="small">
+            {what}: {from === null ? to : `${from} → ${to}`}
+          </Text>
+        ))}
+        {problemLines(errors, 'danger')}
+        {problemLines(warnings, 'warning')}
+        {isHeldBack && (
+          <Text variant="small" tone="muted">
+            Another row of this recipe has an error.
+          </Text>
+        )}
+      </Stack>
+    </Card>
   );
 });

@@ -105,7 +105,7 @@ test('a question is answered before anything can be imported', async () => {
       ],
     }),
   });
-  expect(await button('Answer the question above')).toBeDisabled();
+  expect(await button('Answer 1 question above')).toBeDisabled();
   fireEvent.press(screen.getByRole('radio', { name: '3 April 2024' }));
   expect(await button('Import 1 machine')).toBeEnabled();
 });

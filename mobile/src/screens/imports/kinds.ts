@@ -75,7 +75,7 @@ export const EXPORTS: Record<ExportKind, Subject> = {
   recipes: {
     ...IMPORTS.menu,
     title: 'Recipes',
-    summary: 'Drinks and batches',
+    summary: 'Drinks, batches, options',
   },
   'costed-menu': {
     title: 'Costed menu',

@@ -91,14 +91,14 @@ export function LineSheet({
           label="Unit price"
           onChanged={deriveTotal}
         />
-        <MoneyField
-          control={control}
-          name="lineTotal"
-          label="Line total"
-          required
-          onChanged={deriveUnitPrice}
-        />
       </Columns>
+      <MoneyField
+        control={control}
+        name="lineTotal"
+        label="Line total"
+        required
+        onChanged={deriveUnitPrice}
+      />
       {link === 'none' && (
         <SwitchField
           control={control}

@@ -2,7 +2,12 @@ import { LIMITS } from '@coffee-cart/core/contracts/limits';
 import type { CostChange } from '@coffee-cart/core/contracts/menu';
 import type { Receipt } from '@coffee-cart/core/contracts/receipts';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { deleteReceipt } from '../../api/receipts';
 import { useToday } from '../../auth/account';
 import { Button } from '../../components/Button';
@@ -13,7 +18,7 @@ import { useLeaveGuard } from '../../components/form/leave-guard';
 import { MoneyField } from '../../components/form/MoneyField';
 import { SaveButton } from '../../components/form/SaveButton';
 import { SwitchField } from '../../components/form/SwitchField';
-import { layout, useIsWide } from '../../components/layout';
+import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { toast } from '../../components/overlays/toast';
 import { Screen } from '../../components/Screen';
@@ -29,6 +34,8 @@ import { useReceiptForm } from './use-receipt-form';
 /** A refund's totals are negative. */
 const SIGNED = { min: `-${LIMITS.number}` };
 
+const SIDE_BY_SIDE_WIDTH = 700;
+
 interface Props {
   /** None for a receipt entered by hand. */
   receipt?: Receipt;
@@ -37,7 +44,7 @@ interface Props {
 
 export function ReceiptForm({ receipt, onReadAgain }: Props): ReactElement {
   const { back } = useNav();
-  const wide = useIsWide();
+  const wide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
   const today = useToday();
   const [changes, setChanges] = useState<CostChange[]>([]);
   const form = useReceiptForm(receipt, ({ costChanges }) => {
@@ -93,6 +100,8 @@ export function ReceiptForm({ receipt, onReadAgain }: Props): ReactElement {
               {...SIGNED}
             />
             <MoneyField control={control} name="tax" label="Tax" {...SIGNED} />
+          </Columns>
+          <Columns>
             <MoneyField
               control={control}
               name="total"
@@ -100,14 +109,14 @@ export function ReceiptForm({ receipt, onReadAgain }: Props): ReactElement {
               required
               {...SIGNED}
             />
+            <DateField
+              control={control}
+              name="date"
+              label="Date"
+              required
+              max={today}
+            />
           </Columns>
-          <DateField
-            control={control}
-            name="date"
-            label="Date"
-            required
-            max={today}
-          />
           <VendorField control={control} name="vendorId" />
           <SwitchField
             control={control}

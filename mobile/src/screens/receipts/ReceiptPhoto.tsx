@@ -24,7 +24,12 @@ export function ReceiptPhoto({
   const { open, viewing } = useViewer([photoKey]);
   return (
     <View style={[styles.window, style]}>
-      <ScrollView nestedScrollEnabled tabIndex={0}>
+      <ScrollView
+        nestedScrollEnabled
+        tabIndex={0}
+        role="group"
+        aria-label="Scroll the photo"
+      >
         <PhotoImage
           photo={photoKey}
           label="The receipt"

@@ -40,7 +40,7 @@ export function effectOf(
 
   const cost = formatCostPer(purchase.unitCost, item.unit, currency);
   const text = isOutdated
-    ? `${added} at ${cost}. A later price stays its cost`
+    ? `${added} at ${cost}. Not the latest price, so the cost stays`
     : `${added}, ${cost}`;
   const current = unitCostOf(item);
   if (!current || !isSuspectCost(purchase, item))

@@ -150,9 +150,7 @@ test('a receipt older than the latest price says that the cost stays', async () 
   await press('Stock', 'radio');
   await press(/^Stock item/);
   await press('Whole milk');
-  expect(
-    await screen.findByText(/A later price stays its cost/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/so the cost stays/)).toBeOnTheScreen();
 });
 
 test('a discount is typed without a minus, and counts against the sum', async () => {
