@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  cpSync,
   mkdtempSync,
   readdirSync,
   readFileSync,
@@ -13,6 +14,11 @@ import { sql } from 'drizzle-orm';
 import { newDatabase } from '../../test/database';
 import { useSampleBusiness } from '../../test/sample-business';
 import { rowsOf } from '../database/database';
+import {
+  knownSchemaVersion,
+  migrate,
+  MIGRATIONS,
+} from '../database/migrations';
 import { NightlyBackups } from '../upkeep/nightly-backups';
 import { Sweeper } from '../upkeep/sweeper';
 import { restoreBackup } from './restore-backup';
@@ -25,7 +31,7 @@ const archive = join(elsewhere, 'backup.tar.gz');
 let target;
 
 async function everyRow({ system }) {
-  const tables = {};
+  const tables: Record<string, any> = {};
   for (const table of await tableNames(system)) {
     tables[table] = await rowsOf(
       system,
@@ -84,6 +90,56 @@ it('changes nothing when the archive is cut short or is something else', async (
     );
   }
   expect(await everyRow(target)).toEqual(before);
+});
+
+describe('a later release', () => {
+  const { migrationsFolder } = MIGRATIONS;
+  const later = join(elsewhere, 'migrations');
+  const laterArchive = join(elsewhere, 'later.tar.gz');
+
+  beforeAll(() => {
+    cpSync(migrationsFolder, later, { recursive: true });
+    const journalFile = join(later, 'meta/_journal.json');
+    const journal = JSON.parse(readFileSync(journalFile, 'utf8'));
+    journal.entries.push({ tag: 'later', when: knownSchemaVersion() + 1 });
+    writeFileSync(journalFile, JSON.stringify(journal));
+    writeFileSync(
+      join(later, 'later.sql'),
+      [
+        'alter table vendors rename name to title',
+        'create table vendor_names as select title from vendors',
+        'drop table goals',
+      ].join('--> statement-breakpoint'),
+    );
+  });
+  afterEach(() => Object.assign(MIGRATIONS, { migrationsFolder }));
+
+  it("opens today's backup over its own data, and migrates the rows", async () => {
+    const { vendors, goals, ...untouched } = await everyRow(server.database);
+    MIGRATIONS.migrationsFolder = later;
+    await migrate(target);
+    await target.system.execute('truncate vendor_names');
+
+    await restoreBackup(target, elsewhere, archive);
+
+    const restored = await everyRow(target);
+    expect(restored).toMatchObject(untouched);
+    expect(restored).not.toHaveProperty('goals');
+    expect(restored['vendor_names']).toHaveLength(vendors.length);
+    const seenBy = ({ member }) =>
+      target.asMember(member.id, 'read', (tx) =>
+        rowsOf(tx, sql`select title from vendors`),
+      );
+    expect(await seenBy(sample.owner)).toHaveLength(vendors.length);
+    expect(await seenBy(sample.employee)).toEqual([]);
+    await writeBackup(target, elsewhere, laterArchive);
+  });
+
+  it('writes a backup that this one refuses', async () => {
+    await expect(
+      restoreBackup(target, elsewhere, laterArchive),
+    ).rejects.toThrow('newer Coffee Cart');
+  });
 });
 
 it('keeps one backup a night, and only the newest', async () => {

@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
+import { rowsOf } from './database';
 import { EmbeddedDatabase } from './embedded-database';
 import { isFolderLocked } from './folder-lock';
 import { knownSchemaVersion, migrate } from './migrations';
@@ -23,6 +25,21 @@ it('syncs each commit to the disk', async () => {
     fsync.mockClear();
   });
   expect(fsync).toHaveBeenCalled();
+});
+
+it('goes on reading after a kept statement fails', async () => {
+  const share = (parts) =>
+    database.transaction('read', (tx) =>
+      rowsOf(tx, sql`select 6 / ${parts}::int as n`),
+    );
+  expect(await share(2)).toEqual([{ n: 3 }]);
+  await expect(share(0)).rejects.toMatchObject({ cause: { code: '22012' } });
+  await expect(share('x')).rejects.toMatchObject({ cause: { code: '22P02' } });
+  await expect(
+    database.transaction('read', (tx) => tx.execute('select * from nowhere')),
+  ).rejects.toMatchObject({ cause: { code: '42P01' } });
+  expect(await share(3)).toEqual([{ n: 2 }]);
+  expect(await share(null)).toEqual([{ n: null }]);
 });
 
 describe('a long write', () => {
