@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { reloadWhenStored } from './support/reload';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -14,7 +15,7 @@ test('acceptance 11: a log saved for the 3rd gets a dot and reopens', async ({
   await button(page, /^\w+, \w+ 3$/).click();
   await box(page, 'Weather').fill('Fog');
   await box(page, 'Issues').fill('Out of ice');
-  await page.reload();
+  await reloadWhenStored(page);
   await expect(box(page, 'Issues')).toHaveValue('Out of ice');
   await button(page, 'Save').click();
   await expect(page.getByText('Log saved')).toBeVisible();
@@ -28,7 +29,17 @@ test('acceptance 11: a log saved for the 3rd gets a dot and reopens', async ({
 
   const [{ id }] = await cart.owner.list<{ id: string }>('/daily-logs');
   await box(page, 'Issues').fill('Out of ice\nNo change');
-  await cart.owner.patch(`/daily-logs/${id}`, { issues: 'Out of ice\nLate' });
+  // The owner's save lands just before this one, so no background read sees it.
+  await page.route(
+    '**/daily-logs',
+    async (route) => {
+      await cart.owner.patch(`/daily-logs/${id}`, {
+        issues: 'Out of ice\nLate',
+      });
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await button(page, 'Save').click();
   await expect(page.getByText(/Olive Owner saved this/)).toBeVisible();
   await expectAccessible(page);
@@ -47,8 +58,14 @@ test('an owner edits the starter list, and a barista completes it', async ({
   await button(owner, 'Use the starter lists').click();
   await button(owner, /^Opening/).click();
   await button(owner, 'Edit').click();
-  await button(owner, 'Add a step').click();
-  await box(owner, 'Step 11').fill('Water the plant');
+  const long = box(owner, 'Step 2');
+  await expect(long).toHaveJSProperty(
+    'scrollHeight',
+    await long.evaluate((step) => step.clientHeight),
+  );
+  await box(owner, 'Step 10').press('Enter');
+  await expect(box(owner, 'Step 11')).toBeFocused();
+  await owner.keyboard.type('Water the plant');
   await button(owner, 'Move step 11 up').click();
   await expectAccessible(owner);
   await button(owner, 'Save').click();

@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support/fixtures';
+import { reloadWhenStored } from './support/reload';
 
 const POLL_MS = 10_000;
 
@@ -30,13 +31,17 @@ test('once Clover is linked, an order shows within ten seconds', async ({
   await page.clock.install();
   await page.reload();
   await expect(page.getByText('No orders waiting')).toBeVisible();
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  const jumped = page.waitForResponse('**/pos/orders');
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await (await jumped).finished();
+  // A round trip lets the page take that reply in.
+  await page.evaluate(() => fetch('/health').then(() => null));
   clover.ringUp([{ name: 'Latte', modifiers: ['Oat milk'] }], {
     title: 'Robin',
     state: 'open',
   });
   const polled = page.waitForResponse('**/pos/orders');
-  await page.clock.runFor(POLL_MS - 1000);
+  await page.clock.runFor(POLL_MS);
   await polled;
   await page.clock.resume();
   await expect(page.getByTestId('order')).toContainText(
@@ -65,7 +70,7 @@ test('done survives a reload, and tiles outlast an outage', async ({
   await page.getByRole('button', { name: 'Done: Robin' }).click();
   await expect(tiles).toHaveText([/Dana/]);
   await page.clock.install();
-  await page.reload();
+  await reloadWhenStored(page);
   await expect(tiles).toHaveText([/Dana/]);
   await page.getByRole('radio', { name: 'Done (1)' }).click();
   await page.getByRole('button', { name: 'Undo: Robin' }).click();

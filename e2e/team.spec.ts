@@ -42,6 +42,8 @@ test('deactivating locks an employee out, and a new link lets them back', async 
 }) => {
   const { id, email } = cart.employee.member;
   const employee = await open(cart.employee);
+  // Put away, or a background read would be the request that is refused.
+  await employee.goto('about:blank');
   const owner = await open(cart.owner, `team/${id}`);
   await owner.getByRole('button', { name: 'Deactivate' }).click();
   await owner
@@ -50,8 +52,7 @@ test('deactivating locks an employee out, and a new link lets them back', async 
     .click();
   await expect(owner.getByRole('button', { name: 'Reactivate' })).toBeVisible();
 
-  // Not a tap: a background read may have locked the screen already.
-  await employee.reload();
+  await employee.goto('today');
   await expect(
     employee.getByText('Account deactivated, contact your owner'),
   ).toBeVisible();
