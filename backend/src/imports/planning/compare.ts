@@ -10,7 +10,7 @@ export interface Comparison<T> {
   show: (value: T) => string;
 }
 
-export type Comparisons<Values> = {
+type Comparisons<Values> = {
   [Key in keyof Values]?: Comparison<NonNullable<Values[Key]>>;
 };
 
@@ -37,7 +37,7 @@ export function difference<Values extends object>(
   return found;
 }
 
-export const sameNumber = (a: Decimal, b: Decimal): boolean =>
+const sameNumber = (a: Decimal, b: Decimal): boolean =>
   a === b || exact(a).equals(b);
 
 export function asIs<T>(

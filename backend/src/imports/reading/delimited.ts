@@ -1,8 +1,8 @@
-import { IMPORT_LIMITS } from '@coffee-cart/core/contracts/imports';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import {
   HEADER_SEARCH_ROWS,
   isFilled,
+  MOST_FILLED_ROWS,
   Refusal,
   tooManyRows,
   type Sheet,
@@ -25,8 +25,7 @@ function parseRows(text: string, options: Options): SheetRow[] {
       if (cells.some(isFilled)) {
         rows.push({ number: records + empty_lines, cells });
       }
-      // Leaves room for titles and repeated headers, which are not counted.
-      if (rows.length > IMPORT_LIMITS.rows * 1.1) throw tooManyRows();
+      if (rows.length > MOST_FILLED_ROWS) throw tooManyRows();
       return cells;
     },
   });

@@ -19,6 +19,9 @@ export interface Sheet {
 /** How far down a header is looked for. */
 export const HEADER_SEARCH_ROWS = 50;
 
+/** Leaves room for titles and repeated headers, which are not counted. */
+export const MOST_FILLED_ROWS = IMPORT_LIMITS.rows * 1.1;
+
 export const isFilled = (cell: Cell | undefined): cell is Cell =>
   cell !== undefined && cell !== '';
 

@@ -403,6 +403,14 @@ describe('refusals', () => {
     await expect(read('equipment', file)).rejects.toThrow(message);
   });
 
+  test('a workbook with too many rows, before it is parsed', async () => {
+    const rows = '<row><c><v>1</v></c></row>'.repeat(30_000);
+    const file = zipSync({ 'xl/worksheets/sheet1.xml': strToU8(rows) });
+    await expect(read('equipment', Buffer.from(file))).rejects.toThrow(
+      /more than 20,000 rows/,
+    );
+  });
+
   test('a workbook that is huge once unpacked', async () => {
     const file = zipSync(
       { 'xl/sheet1.xml': new Uint8Array(61 * 2 ** 20) },

@@ -10,7 +10,7 @@ const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
 export const saysNothing = (text: string): boolean => NOTHING.test(text);
 
 /** Keeps line breaks, and drops the characters that no one typed. */
-export function tidyText(text: string): string {
+function tidyText(text: string): string {
   return stripVTControlCharacters(text)
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')

@@ -1,10 +1,12 @@
 import { IMPORT_LIMITS } from '@coffee-cart/core/contracts/imports';
-import { read, SSF, type CellObject } from '@e965/xlsx';
-import { unzipSync, zipSync } from 'fflate';
+import { read, SSF, utils, type CellObject } from '@e965/xlsx';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import {
   isFilled,
+  MOST_FILLED_ROWS,
   notASpreadsheet,
   Refusal,
+  tooManyRows,
   type Cell,
   type Sheet,
   type SheetRow,
@@ -14,6 +16,10 @@ import {
 const PADDED_FORMAT = /^[^.,%#]*00[^.,%#]*$/;
 /** A spreadsheet's own word for a formula that it could not work out. */
 const NO_RESULT = '#CALC!';
+
+/** Counts the rows that end in a value, which is far quicker than parsing them. */
+const isSurelyTooLong = (xml: Uint8Array): boolean =>
+  strFromU8(xml).split('</c></row>').length > MOST_FILLED_ROWS;
 
 /**
  * The workbook, stored uncompressed. Unlike the parser, this never unpacks
@@ -31,18 +37,23 @@ function unpacked(bytes: Buffer): Uint8Array {
       );
     },
   });
+  const sheets = Object.entries(files).filter(([path]) =>
+    /worksheets\/[^/]+\.xml$/.test(path),
+  );
+  if (sheets.length > 0 && sheets.every(([, xml]) => isSurelyTooLong(xml)))
+    throw tooManyRows();
   return zipSync(files, { level: 0 });
 }
 
 function toCell(cell: CellObject, date1904?: boolean): Cell {
-  const { t: type, v: value, w: shown, z: format = '', f: formula } = cell;
-  if (type === 'e') return shown ?? NO_RESULT;
+  const { t: type, v: value, z: format = '', f: formula } = cell;
+  if (type === 'e') return utils.format_cell(cell) || NO_RESULT;
   if (type === 'z' || value === undefined) return formula ? NO_RESULT : '';
   if (typeof value !== 'number') return String(value).trim();
   if (SSF.is_date(format))
     return SSF.format('yyyy-mm-dd', value, { date1904 }) || '####';
   const isCode = Number.isInteger(value) && PADDED_FORMAT.test(`${format}`);
-  return isCode ? (shown ?? value) : value;
+  return isCode ? utils.format_cell(cell) : value;
 }
 
 /** Every row is as wide as the widest, so that a column needs no header. */
@@ -69,6 +80,7 @@ export function readWorkbook(bytes: Buffer): Sheet[] {
         dense: true,
         cellNF: true,
         cellHTML: false,
+        cellText: false,
         sheetStubs: true,
         nodim: true,
       },
