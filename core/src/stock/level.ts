@@ -7,7 +7,9 @@ export type StockState = 'ok' | 'low' | 'out';
 type Level = Pick<InventoryItem, 'quantity' | 'reorderLevel'>;
 
 export function isLow({ quantity, reorderLevel }: Level): boolean {
-  return exact(quantity).lte(reorderLevel);
+  // Rounding to floats keeps the order, so only a tie needs exact arithmetic.
+  const above = Number(quantity) - Number(reorderLevel);
+  return above === 0 ? exact(quantity).lte(reorderLevel) : above < 0;
 }
 
 /** What is `out` is low too. */

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { startTransition, useOptimistic, type ReactElement } from 'react';
 import { colors } from '../theme';
 import { IconButton } from './IconButton';
 import { InputFrame } from './inputs/InputFrame';
@@ -13,31 +13,38 @@ interface Props {
   autoFocus?: boolean;
 }
 
+/** Shows each key at once, and lets the screen catch up with the text. */
 export function SearchBox({
   label,
   value,
   onChange,
   autoFocus,
 }: Props): ReactElement {
+  const [typed, showTyped] = useOptimistic(value);
+  const type = (text: string): void =>
+    startTransition(() => {
+      showTyped(text);
+      onChange(text);
+    });
   return (
     <InputFrame
       role="searchbox"
       aria-label={label}
       placeholder={label}
-      value={value}
-      onChangeText={onChange}
+      value={typed}
+      onChangeText={type}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       before={<Search size={20} color={colors.muted} />}
       button={
-        value !== '' && (
+        typed !== '' && (
           <IconButton
             icon={X}
             variant="quiet"
             label="Clear search"
-            onPress={() => onChange('')}
+            onPress={() => type('')}
           />
         )
       }

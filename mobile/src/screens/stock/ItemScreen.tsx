@@ -1,9 +1,9 @@
 import type { InventoryItem } from '@coffee-cart/core/contracts/inventory';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useItem, useMovements } from '../../api/inventory';
 import { useIsOwner } from '../../auth/account';
+import { editAction } from '../../components/header-actions';
 import { List } from '../../components/List';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
@@ -28,13 +28,7 @@ function Item({
   const movements = useMovements(id);
   const isOwner = useIsOwner();
   const { open } = useNav();
-  const edit = {
-    label: 'Edit',
-    icon: Pencil,
-    showLabel: true,
-    needsConnection: true,
-    onPress: () => open('StockItemForm', { id }),
-  };
+  const edit = editAction(() => open('StockItemForm', { id }));
   return (
     <Screen
       title={item.name}

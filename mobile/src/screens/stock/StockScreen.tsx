@@ -1,12 +1,12 @@
 import { createSearch } from '@coffee-cart/core/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Package from 'lucide-react-native/icons/package';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useInventory } from '../../api/inventory';
 import { useIsOwner } from '../../auth/account';
 import type { EmptyStateProps } from '../../components/EmptyState';
+import { addAction } from '../../components/header-actions';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
@@ -47,12 +47,7 @@ export default function StockScreen({
     ),
   );
 
-  const add = {
-    label: 'Add',
-    icon: Plus,
-    needsConnection: true,
-    onPress: () => open('StockItemForm'),
-  };
+  const add = addAction(() => open('StockItemForm'));
 
   function whyEmpty(): EmptyStateProps {
     if (!items?.length) {
@@ -98,11 +93,7 @@ export default function StockScreen({
   );
 
   return (
-    <Screen
-      title="Stock"
-      scroll={false}
-      actions={isOwner ? [{ ...add, showLabel: true }] : []}
-    >
+    <Screen title="Stock" scroll={false} actions={isOwner ? [add] : []}>
       <List
         query={inventory}
         items={shown}

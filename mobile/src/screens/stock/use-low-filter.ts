@@ -6,15 +6,6 @@ import { useStock } from '../../api/inventory';
 
 const NONE: ReadonlySet<string> = new Set();
 
-const judged = new WeakMap<InventoryItem, boolean>();
-
-/** A tap replaces one item, so the others are not judged again. */
-function isStillLow(item: InventoryItem): boolean {
-  const low = judged.get(item) ?? isLow(item);
-  judged.set(item, low);
-  return low;
-}
-
 /**
  * Whether an item belongs in a list of low stock. One that is being restocked
  * stays until the screen is left, or the next tap would hit its neighbour.
@@ -23,7 +14,7 @@ export function useLowFilter(active = true): (item: InventoryItem) => boolean {
   const watching = useIsFocused() && active;
   const stock = useStock({ enabled: active });
   const [seen, setSeen] = useState(NONE);
-  const low = stock?.filter(isStillLow).map(({ id }) => id) ?? [];
+  const low = stock?.filter(isLow).map(({ id }) => id) ?? [];
   const shown = new Set([...(watching ? seen : NONE), ...low]);
   const kept = watching ? shown : NONE;
   if (kept.size !== seen.size) setSeen(kept);
