@@ -13,7 +13,7 @@ import { usePageTitle } from '../navigation/use-page-title';
 import { OfflineBanner } from '../offline/OfflineBanner';
 import { colors, shadows, space } from '../theme';
 import { Header, type HeaderProps } from './Header';
-import { columnFor, layout } from './layout';
+import { columnFor, layout, onWeb } from './layout';
 import { useRefreshControl } from './use-refresh-control';
 
 export interface ScreenProps extends HeaderProps {
@@ -40,6 +40,7 @@ export function Screen({
     <View
       style={[
         styles.page,
+        styles.sealed,
         { paddingBottom: inTabs ? 0 : bottom },
         footer ? styles.underFooter : null,
       ]}
@@ -71,6 +72,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
+  // A change inside then lays out this screen, not the navigators around it.
+  sealed: onWeb({ position: 'absolute', inset: 0, contain: 'strict' }),
   underFooter: { backgroundColor: colors.card },
   footer: { ...shadows.bar, backgroundColor: colors.card },
   footerColumn: { paddingVertical: space.md, gap: space.sm },

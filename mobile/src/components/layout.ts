@@ -1,4 +1,6 @@
+import type { CSSProperties } from 'react';
 import {
+  Platform,
   StyleSheet,
   useWindowDimensions,
   type StyleProp,
@@ -9,6 +11,9 @@ import { sizes, space } from '../theme';
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.wide;
 }
+
+/** CSS that React Native's styles lack, for the web build alone. */
+export const onWeb = (css: CSSProperties): object => Platform.OS === 'web' ? css : {};
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

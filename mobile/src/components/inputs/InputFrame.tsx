@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, sizes, space, typography } from '../../theme';
+import { onWeb } from '../layout';
 import { Text } from '../Text';
 import { boxStyles } from './box-styles';
 
@@ -44,6 +45,7 @@ export function InputFrame({
           {prefix}
         </Text>
       ) : null}
+      <View style={styles.holder}>
       <TextInput
         placeholderTextColor={colors.muted}
         readOnly={disabled}
@@ -59,8 +61,9 @@ export function InputFrame({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.multiline, style]}
+        style={[styles.input, input.multiline ? styles.multiline : styles.line, style]}
       />
+</View>
       {suffix ? (
         <Text tone="muted" numberOfLines={1} style={styles.affix}>
           {suffix}
@@ -76,14 +79,17 @@ const styles = StyleSheet.create({
   input: {
     ...typography.input,
     lineHeight: undefined,
-    flex: 1,
-    minWidth: 0,
+    ...onWeb({ display: 'block' }),
+    width: '100%',
     minHeight: sizes.target - 2,
     padding: 0,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // As a sealed block, a key lays out the field alone and not the whole page.
+  holder: { flex: 1, ...onWeb({ display: 'block' }) },
+  line: onWeb({ contain: 'strict', height: sizes.target - 2 }),
   multiline: {
     minHeight: 104,
     paddingVertical: space.md,
