@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { startTransition, useOptimistic, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme';
 import { IconButton } from './IconButton';
 import { InputFrame } from './inputs/InputFrame';
@@ -21,6 +22,7 @@ export function SearchBox({
   autoFocus,
 }: Props): ReactElement {
   const [typed, showTyped] = useOptimistic(value);
+  const isEmpty = typed === '';
   const type = (text: string): void =>
     startTransition(() => {
       showTyped(text);
@@ -39,15 +41,19 @@ export function SearchBox({
       enterKeyHint="search"
       before={<Search size={20} color={colors.muted} />}
       button={
-        typed !== '' && (
+        <View aria-hidden={isEmpty} style={isEmpty && styles.unseen}>
           <IconButton
             icon={X}
             variant="quiet"
             label="Clear search"
             onPress={() => type('')}
+            disabled={isEmpty}
           />
-        )
+        </View>
       }
     />
   );
 }
+
+// It keeps its room, so that the first key moves nothing.
+const styles = StyleSheet.create({ unseen: { opacity: 0 } });

@@ -13,7 +13,8 @@ export function useIsWide(): boolean {
 }
 
 /** CSS that React Native's styles lack, for the web build alone. */
-export const onWeb = (css: CSSProperties): object => Platform.OS === 'web' ? css : {};
+export const onWeb = (css: CSSProperties): object =>
+  Platform.OS === 'web' ? css : {};
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

@@ -46,24 +46,28 @@ export function InputFrame({
         </Text>
       ) : null}
       <View style={styles.holder}>
-      <TextInput
-        placeholderTextColor={colors.muted}
-        readOnly={disabled}
-        // It grows instead, which lets iOS keep it clear of the keyboard.
-        scrollEnabled={false}
-        aria-invalid={invalid}
-        {...input}
-        onFocus={(event) => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, input.multiline ? styles.multiline : styles.line, style]}
-      />
-</View>
+        <TextInput
+          placeholderTextColor={colors.muted}
+          readOnly={disabled}
+          // It grows instead, which lets iOS keep it clear of the keyboard.
+          scrollEnabled={false}
+          aria-invalid={invalid}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            input.multiline ? styles.multiline : styles.line,
+            style,
+          ]}
+        />
+      </View>
       {suffix ? (
         <Text tone="muted" numberOfLines={1} style={styles.affix}>
           {suffix}
