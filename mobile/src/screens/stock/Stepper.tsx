@@ -10,6 +10,9 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 
+/** More characters would not fit between the buttons on a small phone. */
+const LONGEST_DISPLAYED = 7;
+
 interface Props {
   /** With this device's taps applied. */
   item: InventoryItem;
@@ -20,6 +23,8 @@ interface Props {
 export function Stepper({ item, large = false }: Props): ReactElement {
   const { name, quantity, unit, adjustStep } = item;
   const step = formatAmount(adjustStep, unit);
+  const figure = formatQuantity(quantity);
+  const largeVariant = figure.length > LONGEST_DISPLAYED ? 'title' : 'display';
   return (
     <Row gap="xs">
       <IconButton
@@ -36,8 +41,8 @@ export function Stepper({ item, large = false }: Props): ReactElement {
         aria-label={`${name}: ${formatAmount(quantity, unit)}`}
         style={large ? styles.largeFigure : styles.figure}
       >
-        <Text variant={large ? 'display' : 'section'} align="center" numeric>
-          {formatQuantity(quantity)}
+        <Text variant={large ? largeVariant : 'section'} align="center" numeric>
+          {figure}
         </Text>
         <Text
           variant={large ? 'body' : 'caption'}
