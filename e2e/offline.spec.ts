@@ -3,7 +3,10 @@ import { expect, expectAccessible, test } from './support/fixtures';
 
 const hasFetched = (page: Page, part: string) =>
   page.waitForFunction(
-    (part) => performance.getEntriesByType('resource').some(({ name }) => name.includes(part)),
+    (part) =>
+      performance
+        .getEntriesByType('resource')
+        .some(({ name }) => name.includes(part)),
     part,
   );
 
@@ -82,7 +85,9 @@ test('without a service worker, unvisited screens open once the signal goes', as
   await page.context().setOffline(true);
 
   await page.getByRole('tab', { name: 'Stock' }).click();
-  await expect(page.getByRole('status', { name: 'Lids: 10 each' })).toBeVisible();
+  await expect(
+    page.getByRole('status', { name: 'Lids: 10 each' }),
+  ).toBeVisible();
 });
 
 test('a deactivation clears the device, even before the screens have loaded', async ({
