@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { checklistsQuery, runsQuery } from '../api/checklists';
+import { monthOfLogsQuery } from '../api/daily-logs';
 import { equipmentListQuery, upcomingQuery } from '../api/equipment';
 import { eventsQuery } from '../api/events';
 import { inventoryQuery } from '../api/inventory';
@@ -30,6 +31,7 @@ export default function KeepReady(): null {
       void queryClient.prefetchQuery(batchesQuery);
       void queryClient.prefetchQuery(optionsQuery);
       void queryClient.prefetchQuery(eventsQuery('upcoming'));
+      void queryClient.prefetchQuery(monthOfLogsQuery(today));
       preloadScreens(role).catch(console.warn);
     };
     const first = setTimeout(readAhead, START_AFTER_MS);

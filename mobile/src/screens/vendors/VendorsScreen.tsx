@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { useFoundRows } from '../../components/use-found-rows';
 import { useNav } from '../../navigation/use-nav';
 import { ContactButtons } from './ContactButtons';
 
@@ -27,6 +28,7 @@ export default function VendorsScreen(): ReactElement {
       notes,
     ]);
   }, [vendors.data]);
+  const found = useFoundRows(query, search);
   const hasAny = Boolean(vendors.data?.length);
   const add = addAction(() => open('VendorForm'));
 
@@ -34,7 +36,8 @@ export default function VendorsScreen(): ReactElement {
     <Screen title="Vendors" scroll={false} actions={[add]}>
       <List
         query={vendors}
-        items={search(query)}
+        items={found}
+        reuseRows
         header={
           hasAny && (
             <SearchBox
