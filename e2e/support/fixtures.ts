@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import {
   test as base,
   expect,
@@ -6,6 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import axe from 'axe-core';
 import type { MemberClient } from '../../backend/src/client/api-client';
 import type { Cart } from '../../backend/src/client/local-server';
 import { CloverStandIn } from '../../backend/src/demo/clover-stand-in';
@@ -92,11 +92,12 @@ export const test = base.extend<
 
 /** Fails on whatever axe-core rates serious or critical on this screen. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    // Legacy mode opens no second page, which is several times quicker.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  if (!(await page.evaluate('window.axe !== undefined')))
+    await page.evaluate(axe.source);
+  // The only frames are PDF previews, whose sandbox lets no script run.
+  const violations = await page.evaluate<axe.Result[]>(
+    `axe.run({ iframes: false, resultTypes: ['violations'] }).then((found) => found.violations)`,
+  );
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(
