@@ -10,6 +10,8 @@ export async function cleanImage(
   upload: Buffer,
 ): Promise<Record<PhotoSize, Buffer>> {
   const { default: sharp } = await import('sharp');
+  // No image is opened twice, so a cache would only hold memory.
+  sharp.cache(false);
   const fitted = (
     image: Buffer,
     edge: number,
