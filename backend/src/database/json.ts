@@ -1,6 +1,6 @@
 import { is, sql, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
-import { PgColumn } from 'drizzle-orm/pg-core';
-import { rowsOf, type Db } from './database';
+import { PgColumn, PgDialect } from 'drizzle-orm/pg-core';
+import { DRIZZLE_OPTIONS, rowsOf, type Db } from './database';
 
 // A long reply is far quicker to build as one JSON value than row by row.
 
@@ -30,11 +30,21 @@ export function orNull<Column extends PgColumn>(
   return sql`${spelled(column)}`;
 }
 
+const dialect = new PgDialect(DRIZZLE_OPTIONS);
+const selects = new WeakMap<Fields, SQL>();
+
+/** Written out once for each set of fields: it is most of building a query. */
 function select(fields: Fields): SQL {
+  const known = selects.get(fields);
+  if (known) return known;
   const list = Object.entries(fields).map(
     ([key, field]) => sql`${spelled(field)} as ${sql.identifier(key)}`,
   );
-  return sql`select ${sql.join(list, sql`, `)}`;
+  const built = sql`select ${sql.join(list, sql`, `)}`;
+  const { sql: text, params } = dialect.sqlToQuery(built);
+  if (params.length > 0) return built;
+  selects.set(fields, sql.raw(text));
+  return sql.raw(text);
 }
 
 /** Some of the current row's fields, as one object. */
@@ -69,6 +79,26 @@ export async function readJson<Value>(
     sql`${before} select ${json} as json`,
   );
   return rows[0]?.json as Value;
+}
+
+/** JSON that goes to the client as it is. */
+export type JsonText<Value> = string & { readonly parsed?: Value };
+
+/** Rows that need no more work, which saves parsing and writing them again. */
+export async function readJsonText<F extends Fields>(
+  tx: Db,
+  fields: F,
+  from: SQL,
+): Promise<{ count: number; json: JsonText<Values<F>[]> }> {
+  const [found = { count: 0, json: '[]' }] = await rowsOf<{
+    count: number;
+    json: string;
+  }>(
+    tx,
+    sql`select count(*)::int, json_agg(found)::text as json
+      from (${select(fields)} from ${from}) found having count(*) > 0`,
+  );
+  return found;
 }
 
 /**

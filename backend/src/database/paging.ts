@@ -31,7 +31,7 @@ export async function onePage<Item>(
   return { items: await items, next: null };
 }
 
-export function encodeCursor(sortKey: string, id: string): string {
+function encodeCursor(sortKey: string, id: string): string {
   return Buffer.from(`${id}${sortKey}`).toString('base64url');
 }
 

@@ -10,7 +10,7 @@ const to = pgRole(MEMBER_ROLE).existing();
 // business ids are null unless the member is active.
 export const currentMemberId = sql`(select current_member_id())`;
 export const currentBusinessId = sql`(select current_business_id())`;
-export const ownedBusinessId = sql`(select owned_business_id())`;
+const ownedBusinessId = sql`(select owned_business_id())`;
 export const isOwner = sql`${ownedBusinessId} is not null`;
 
 /** An audience, or a condition that is added to "in the caller's business". */

@@ -28,7 +28,6 @@ import {
 import { authorOf, happened, momentOn, refuseFuture } from './happened';
 import {
   completionOf,
-  latestEntry,
   readMachine,
   scheduleFields,
   withLatestEntry,
@@ -204,7 +203,7 @@ export class LogsService {
     const schedule = await one(
       readRows(
         tx,
-        { ...scheduleFields, ...latestEntry },
+        scheduleFields,
         sql`${withLatestEntry(ne(logs.id, log.id))}
           where ${eq(careSchedules.id, log.scheduleId)}
             and ${eq(careSchedules.equipmentId, log.equipmentId)}`,

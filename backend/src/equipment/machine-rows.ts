@@ -30,15 +30,13 @@ function replyColumns<Columns extends { businessId: unknown }>({
   return columns;
 }
 
-const { id, receiptId, fromReceipt, ...financeFields } = replyColumns(
+const { id, receiptId, fromReceipt, ...money } = replyColumns(
   getTableColumns(finances),
 );
 
-export { financeFields };
+export const financeFields = money;
 export const recordFields = replyColumns(getTableColumns(equipment));
 export const coverFields = replyColumns(getTableColumns(covers));
-
-export const scheduleFields = replyColumns(getTableColumns(careSchedules));
 
 /** Joins each schedule's latest entry, among those that pass `filter`. */
 export function withLatestEntry(filter?: SQL): SQL {
@@ -49,7 +47,8 @@ export function withLatestEntry(filter?: SQL): SQL {
     ) latest on true`;
 }
 
-export const latestEntry = {
+export const scheduleFields = {
+  ...replyColumns(getTableColumns(careSchedules)),
   lastDone: sql<CalendarDate | null>`latest.date`,
   earlyFor: sql<CalendarDate | null>`latest.early_for`,
 };
@@ -57,7 +56,7 @@ export const latestEntry = {
 export function completionOf({
   lastDone,
   earlyFor,
-}: Record<keyof typeof latestEntry, CalendarDate | null>): Completion | null {
+}: Record<'lastDone' | 'earlyFor', CalendarDate | null>): Completion | null {
   return lastDone === null ? null : { date: lastDone, earlyFor };
 }
 
@@ -153,7 +152,7 @@ export async function readMachines(
   const care = grouped(
     await readRows(
       tx,
-      { ...scheduleFields, ...latestEntry },
+      scheduleFields,
       sql`${withLatestEntry()} where ${careSchedules.equipmentId} ${chosen}`,
     ),
     (row) => [row.equipmentId, toSchedule(row)],

@@ -9,6 +9,7 @@ import {
   Controller,
   Delete,
   Get,
+  Header,
   HttpCode,
   Patch,
   Post,
@@ -17,6 +18,7 @@ import {
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam, PageQuery } from '../common/dto';
+import type { JsonText } from '../database/json';
 import { onePage } from '../database/paging';
 import {
   AddItemPriceDto,
@@ -38,11 +40,12 @@ export class InventoryController {
   ) {}
 
   @Get()
+  @Header('Content-Type', 'application/json')
   @For('staff', 'List the items')
   list(
     @As() caller: Caller,
     @Query() query: PageQuery,
-  ): Promise<Page<InventoryItem>> {
+  ): Promise<JsonText<Page<InventoryItem>>> {
     return caller.read((scope) => this.inventory.list(scope, query));
   }
 

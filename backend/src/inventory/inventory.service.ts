@@ -14,13 +14,14 @@ import type { PageQuery } from '../common/dto';
 import { NotFoundError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { insertRows } from '../database/bulk';
-import { alphabetically } from '../database/paging';
+import type { JsonText } from '../database/json';
 import { one } from '../database/records';
 import { inventoryItems } from './inventory.schema';
 import { changedItem, newItem, type ItemChange } from './item-changes';
 import {
   readIngredients,
   readItem,
+  readItemPage,
   readItems,
   readSummary,
   withIds,
@@ -57,10 +58,8 @@ export class InventoryService {
     this.guards.push(guard);
   }
 
-  async list(scope: Scope, query: PageQuery): Promise<Page<InventoryItem>> {
-    const page = alphabetically(inventoryItems.name, inventoryItems.id, query);
-    const items = await readItems(scope, page.clauses());
-    return page.of(items, (item) => item.name);
+  list(scope: Scope, query: PageQuery): Promise<JsonText<Page<InventoryItem>>> {
+    return readItemPage(scope, query);
   }
 
   all(scope: Scope): Promise<InventoryItem[]> {

@@ -1,13 +1,23 @@
+import type { Page } from '@coffee-cart/core/contracts/common';
 import type {
   Ingredient,
   InventoryItem,
   StockSummary,
 } from '@coffee-cart/core/contracts/inventory';
 import { sql, type SQL } from 'drizzle-orm';
+import type { PageQuery } from '../common/dto';
 import { NotFoundError } from '../common/errors';
 import type { Scope } from '../common/scope';
 import { among } from '../database/bulk';
-import { jsonList, jsonOf, readJson, readRows } from '../database/json';
+import {
+  jsonList,
+  jsonOf,
+  readJson,
+  readJsonText,
+  readRows,
+  type JsonText,
+} from '../database/json';
+import { alphabetically } from '../database/paging';
 import { joinedCover } from '../photos/photos.schema';
 import {
   inventoryItems as items,
@@ -41,7 +51,10 @@ const ITEM = {
   updatedAt: levels.updatedAt,
 };
 
-const COST = {
+const COSTED_INGREDIENT = { ...INGREDIENT, pack: costs.pack };
+
+const COSTED_ITEM = {
+  ...ITEM,
   pack: costs.pack,
   unitCost: costs.unitCost,
   vendorId: costs.vendorId,
@@ -53,16 +66,37 @@ const WITH_COSTS = sql`join ${costs} on ${costs.inventoryItemId} = ${id}`;
 export const withIds = (ids: readonly string[]): SQL =>
   sql`where ${among(id, ids)}`;
 
+/** The fields that the caller may see, and the tables that hold them. */
+function itemsFor({ isOwner }: Scope, clauses: SQL): [typeof ITEM, SQL] {
+  const from = sql`${items} ${WITH_LEVELS} ${cover.join}`;
+  return isOwner
+    ? [COSTED_ITEM, sql`${from} ${WITH_COSTS} ${clauses}`]
+    : [ITEM, sql`${from} ${clauses}`];
+}
+
 export function readItems(
-  { tx, isOwner }: Scope,
-  filter: SQL,
+  scope: Scope,
+  clauses: SQL,
   writes?: SQL,
 ): Promise<InventoryItem[]> {
-  const from = sql`${items} ${WITH_LEVELS} ${cover.join}`;
-  const list = isOwner
-    ? jsonList({ ...ITEM, ...COST }, sql`${from} ${WITH_COSTS} ${filter}`)
-    : jsonList(ITEM, sql`${from} ${filter}`);
-  return readJson<InventoryItem[]>(tx, list, writes);
+  return readJson(scope.tx, jsonList(...itemsFor(scope, clauses)), writes);
+}
+
+/** Every device reads this list all day, so it is passed on as text. */
+export async function readItemPage(
+  scope: Scope,
+  query: PageQuery,
+): Promise<JsonText<Page<InventoryItem>>> {
+  const page = alphabetically(name, id, query);
+  const { count, json } = await readJsonText(
+    scope.tx,
+    ...itemsFor(scope, page.clauses()),
+  );
+  return count < page.limit
+    ? `{"items":${json},"next":null}`
+    : JSON.stringify(
+        page.of<InventoryItem>(JSON.parse(json), (item) => item.name),
+      );
 }
 
 export async function readItem(
@@ -80,11 +114,7 @@ export function readIngredients(
   filter?: SQL,
 ): Promise<Ingredient[]> {
   return isOwner
-    ? readRows(
-        tx,
-        { ...INGREDIENT, pack: costs.pack },
-        sql`${items} ${WITH_COSTS} ${filter}`,
-      )
+    ? readRows(tx, COSTED_INGREDIENT, sql`${items} ${WITH_COSTS} ${filter}`)
     : readRows(tx, INGREDIENT, sql`${items} ${filter}`);
 }
 

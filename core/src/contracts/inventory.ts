@@ -133,6 +133,3 @@ export interface StockSummary {
   /** The few that are nearest to running out. */
   low: LowItem[];
 }
-
-export type InventoryErrorCode =
-  'item_in_use' | 'unit_not_convertible' | 'price_from_receipt';

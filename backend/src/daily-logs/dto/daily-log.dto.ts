@@ -6,7 +6,7 @@ import type {
 import { PageQuery } from '../../common/dto';
 import { Day, Nested, Prose } from '../../common/fields';
 
-export class LogTextDto implements Partial<LogText> {
+class LogTextDto implements Partial<LogText> {
   @Prose({ optional: true }) weather?: string;
   @Prose({ optional: true }) salesNotes?: string;
   @Prose({ optional: true }) highlights?: string;
