@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../offline/connection';
 import { radius, sizes } from '../theme';
@@ -25,6 +25,7 @@ export function IconButton({
 }: Props): ReactElement {
   const online = useOnline();
   const { ground, ink } = BUTTON_LOOKS[variant];
+  const glyph = useMemo(() => <Glyph size={22} color={ink} />, [Glyph, ink]);
   return (
     <Touchable
       {...rest}
@@ -33,7 +34,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, sharedStyle({ backgroundColor: ground }), style]}
     >
-      <Glyph size={22} color={ink} />
+      {glyph}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radius, tones, type Tone } from '../theme';
 
 export interface ProgressProps {
@@ -13,6 +13,15 @@ export interface ProgressProps {
 export const toPercent = (fraction: number): number =>
   Math.round(100 * Math.min(Math.max(fraction || 0, 0), 1));
 
+export const announced = (label: string, percent: number): ViewProps => ({
+  accessible: true,
+  role: 'progressbar',
+  'aria-label': label,
+  'aria-valuemin': 0,
+  'aria-valuemax': 100,
+  'aria-valuenow': percent,
+});
+
 export function ProgressBar({
   fraction,
   label,
@@ -20,15 +29,7 @@ export function ProgressBar({
 }: ProgressProps): ReactElement {
   const percent = toPercent(fraction);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
+    <View {...announced(label, percent)} style={styles.track}>
       <View
         style={[
           styles.fill,

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { colors, tones } from '../theme';
-import { toPercent, type ProgressProps } from './ProgressBar';
+import { announced, toPercent, type ProgressProps } from './ProgressBar';
 
 interface Props extends ProgressProps {
   size?: number;
@@ -24,12 +24,7 @@ export function ProgressRing({
   const length = 2 * Math.PI * r;
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      {...announced(label, percent)}
       style={[styles.frame, { width: size, height: size }]}
     >
       <View style={styles.fromTheTop}>

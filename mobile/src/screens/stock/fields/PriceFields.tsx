@@ -26,7 +26,7 @@ const WAYS = [
 ] as const;
 
 /** The enclosing form's values, as they are typed. */
-export const usePricedValues = (): PricedValues =>
+const usePricedValues = (): PricedValues =>
   useWatch<PricedValues>() as PricedValues;
 
 function unconvertible(_: string, values: PricedValues): string | undefined {
