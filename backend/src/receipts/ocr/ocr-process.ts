@@ -9,6 +9,11 @@ import { ReceiptReader, type ReadRequest } from '../receipt-reader';
 const IDLE_MS = 120_000;
 /** Otherwise glibc keeps the 150 MB that compiling the runtime takes. */
 const RETURN_FREED_MEMORY = { MALLOC_TRIM_THRESHOLD_: '131072' };
+/** One compiler at a time and a small nursery save another 70 MB. */
+const FRUGAL_FLAGS = [
+  '--wasm-num-compilation-tasks=1',
+  '--max-semi-space-size=2',
+];
 
 /**
  * Reads one photo at a time in a child process, because the networks would
@@ -58,7 +63,7 @@ export class OcrProcess extends ReceiptReader implements OnModuleDestroy {
   private start(): ChildProcess {
     const { file, execArgv } = workerEntry('receipts/ocr/ocr.worker');
     this.child = fork(file, {
-      execArgv,
+      execArgv: [...execArgv, ...FRUGAL_FLAGS],
       env: { ...process.env, ...RETURN_FREED_MEMORY },
       serialization: 'advanced',
     });

@@ -1,7 +1,11 @@
+import sharp from 'sharp';
 import { parseReceipt } from '../parser/parse-receipt';
 import type { ReadRequest } from '../receipt-reader';
 import { loadModels } from './models';
 import { readPage } from './read-page';
+
+// No photo is read twice.
+sharp.cache(false);
 
 const models = loadModels();
 
