@@ -1,9 +1,29 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@coffee-cart/core/dates';
 import { useServer } from '../../test/server';
 import { EquipmentService } from './equipment.service';
 import { EquipmentPurchasesService } from './purchases.service';
 
 const server = useServer();
+
+it('gives each machine its own cover across pages', async () => {
+  const count = 1150;
+  const { owner } = await server.newBusiness();
+  await server.sqlAs(
+    owner,
+    `with added as (
+       insert into equipment (name) select n from generate_series(1, ${count}) n returning id, name)
+     insert into warranty_covers (equipment_id, end_date, is_main)
+     select id, date '2100-01-01' + name::int, true from added`,
+  );
+  const machines = await owner.list<any>('/equipment');
+  expect(machines).toHaveLength(count);
+  expect(
+    machines.filter(
+      (m) => m.warrantyEnd !== addDays('2100-01-01', Number(m.name)),
+    ),
+  ).toEqual([]);
+});
 
 const refusedOn = (field: string, words: RegExp) => ({
   status: 400,

@@ -7,7 +7,7 @@ export interface CommonDensity {
 }
 
 /** Derived from USDA weights per cup and tablespoon. */
-export const COMMON_DENSITIES: readonly CommonDensity[] = [
+const COMMON_DENSITIES: readonly CommonDensity[] = [
   { name: 'Whole milk', gPerMl: '1.031' },
   { name: 'Half and half', gPerMl: '1.021' },
   { name: 'Heavy cream', gPerMl: '1.006' },
