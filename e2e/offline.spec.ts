@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { reloadWhenStored } from './support/reload';
 
 const hasFetched = (page: Page, part: string) =>
   page.waitForFunction(
@@ -50,7 +51,7 @@ test('taps made offline survive a reload and a lost reply, and count once', asyn
   await expect(button(/4 changes waiting/)).toBeVisible();
   await expectAccessible(page);
 
-  await page.reload();
+  await reloadWhenStored(page);
   await expect(level(7)).toBeVisible();
   expect(await owner.get(`/inventory/${id}`)).toMatchObject({ quantity: '10' });
 

@@ -95,7 +95,12 @@ const styles = StyleSheet.create({
   sidebar: { width: sizes.sidebar },
   brand: { minHeight: 64, paddingHorizontal: space.lg + space.xs },
   links: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  foot: { borderTopWidth: 1, borderColor: colors.onPrimaryVeil },
+  foot: {
+    borderTopWidth: 1,
+    borderColor: colors.onPrimaryVeil,
+    // Links fade into it, which shows that there are more below.
+    boxShadow: `0 -20px 24px ${colors.navy}`,
+  },
   link: {
     minHeight: sizes.target,
     flexDirection: 'row',
