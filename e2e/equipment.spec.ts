@@ -137,4 +137,15 @@ test('a new machine gets a warranty and care, which one tap logs', async ({
   await shown(page, 'Café urn');
   await expect(page.getByText('Milk fridge')).toBeHidden();
   await expectAccessible(page);
+
+  // On Today a logged task keeps its place, so a second tap logs nothing else.
+  await page.goto('today');
+  await press(page, done);
+  await expect
+    .poll(
+      async () =>
+        (await owner.get<any>('/equipment/upcoming')).tasks[0].lastDone,
+    )
+    .toBe(day(0));
+  await shown(page, 'Done today');
 });

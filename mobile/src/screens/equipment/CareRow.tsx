@@ -1,5 +1,5 @@
 import type { CareTask } from '@coffee-cart/core/contracts/maintenance';
-import { formatDate, type CalendarDate } from '@coffee-cart/core/dates';
+import { formatDate } from '@coffee-cart/core/dates';
 import { describeDue, dueState } from '@coffee-cart/core/equipment';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -17,7 +17,7 @@ import { DUE_TONES, line } from './looks';
 import { logCare } from './queued';
 
 interface Props {
-  task: CareTask & { lastDone?: CalendarDate | null };
+  task: CareTask;
   /** What follows the due date: the machine, or how often. */
   detail: string;
   /** More buttons under the instructions. */

@@ -1,4 +1,4 @@
-import type { CareTask } from '@coffee-cart/core/contracts/maintenance';
+import type { CalendarDate } from '@coffee-cart/core/dates';
 import type { ReactElement } from 'react';
 import { useUpcoming } from '../../api/equipment';
 import { useToday } from '../../auth/account';
@@ -8,33 +8,38 @@ import { Section } from '../../components/Section';
 import { useNav } from '../../navigation/use-nav';
 import { CareRow } from './CareRow';
 import { useTasksAfterQueue } from './queued';
+import { useSteadyOrder } from './use-steady-order';
 
 const MOST_SHOWN = 12;
 
-/** The care that is due or overdue, less what is logged and still in the queue. */
-export function useDueCare(): CareTask[] {
-  const upcoming = useUpcoming();
+/** Today's section: the care that is due, and what has been logged since it showed. */
+export function DueCare(): ReactElement {
   const today = useToday();
-  const tasks = useTasksAfterQueue(upcoming, upcoming.data?.tasks ?? []);
-  return tasks.filter((task) => task.nextDue <= today);
+  return <CareOn key={today} today={today} />;
 }
 
-/** Today's section. It draws nothing while no care is due. */
-export function DueCare(): ReactElement | null {
+function CareOn({ today }: { today: CalendarDate }): ReactElement | null {
   const { open } = useNav();
-  const due = useDueCare();
+  const upcoming = useUpcoming();
+  const tasks = useTasksAfterQueue(upcoming, upcoming.data?.tasks ?? []);
+  const due = useSteadyOrder(tasks).filter(
+    ({ nextDue, shownDue, lastDone }) =>
+      nextDue <= today || (shownDue <= today && lastDone === today),
+  );
   if (due.length === 0) return null;
+  // Logging one of the first few makes room for the next.
+  const left = due.filter(({ nextDue }) => nextDue <= today);
+  const firstHidden = left[MOST_SHOWN];
+  const shown = firstHidden ? due.slice(0, due.indexOf(firstHidden)) : due;
+
   const seeAll = {
-    label: `See all ${due.length}`,
+    label: `See all ${left.length}`,
     onPress: () => open('Equipment', { show: 'care' }),
   };
   return (
-    <Section
-      title="Care due"
-      action={due.length > MOST_SHOWN ? seeAll : undefined}
-    >
+    <Section title="Care due" action={firstHidden && seeAll}>
       <Card rows>
-        {due.slice(0, MOST_SHOWN).map((task) => (
+        {shown.map((task) => (
           <CareRow
             key={task.scheduleId}
             task={task}

@@ -116,9 +116,10 @@ export function useQueuedLogs(
 }
 
 /** Tasks as they stand once the care in the queue is counted. */
-export function useTasksAfterQueue<
-  Task extends CareTask & { lastDone?: CalendarDate | null },
->(query: Read, tasks: readonly Task[]): Task[] {
+export function useTasksAfterQueue<Task extends CareTask>(
+  query: Read,
+  tasks: readonly Task[],
+): Task[] {
   const { added } = useQueuedLogs(query);
   return tasks.map((task) => {
     const date = added

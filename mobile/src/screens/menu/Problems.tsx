@@ -11,8 +11,11 @@ import { useNav } from '../../navigation/use-nav';
 /** Why a recipe has no cost, each reason with a way to its fix. */
 export function Problems({
   problems,
+  onEdit,
 }: {
   problems: readonly CostProblem[];
+  /** Opens the recipe itself, for a problem that is in no ingredient. */
+  onEdit?: () => void;
 }): ReactElement | null {
   const { open } = useNav();
   if (problems.length === 0) return null;
@@ -22,10 +25,10 @@ export function Problems({
     inventoryItemId,
     batchId,
   }: CostProblem): (() => void) | undefined {
-    if (kind === 'not_found') return undefined;
+    if (kind === 'not_found') return onEdit;
     if (inventoryItemId)
       return () => open('StockItemForm', { id: inventoryItemId });
-    return batchId ? () => open('BatchForm', { id: batchId }) : undefined;
+    return batchId ? () => open('BatchForm', { id: batchId }) : onEdit;
   }
 
   return (

@@ -20,6 +20,7 @@ import { Text } from '../../../components/Text';
 import { CareRow } from '../CareRow';
 import type { MachineProps } from '../editing';
 import { useTasksAfterQueue } from '../queued';
+import { useSteadyOrder } from '../use-steady-order';
 
 const STARTER_CHOICES = STARTER_KINDS.map((value) => ({
   value,
@@ -65,7 +66,7 @@ export function CareSection({
   dataUpdatedAt,
 }: MachineProps & { dataUpdatedAt: number }): ReactElement | null {
   const isOwner = useIsOwner();
-  const tasks = useTasksAfterQueue(
+  const current = useTasksAfterQueue(
     { dataUpdatedAt },
     machine.schedules.flatMap((schedule) =>
       schedule.nextDue
@@ -79,6 +80,7 @@ export function CareSection({
         : [],
     ),
   );
+  const tasks = useSteadyOrder(current);
   if (machine.status === 'retired' || (tasks.length === 0 && !isOwner))
     return null;
   const add = {

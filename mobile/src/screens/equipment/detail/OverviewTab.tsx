@@ -1,8 +1,8 @@
 import { isDown } from '@coffee-cart/core/equipment';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Columns } from '../../../components/Columns';
-import { useIsWide } from '../../../components/layout';
 import { Section } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
 import { PhotoCarousel } from '../../../photos';
@@ -15,6 +15,7 @@ import { useTimeline } from './use-timeline';
 import { WarrantySection } from './WarrantySection';
 
 const LATEST_SHOWN = 3;
+const SIDE_BY_SIDE_FROM = 720;
 
 interface Props extends MachineProps {
   /** When the machine was read. */
@@ -28,6 +29,7 @@ export function OverviewTab({
   ...parts
 }: Props): ReactElement {
   const { machine, edit } = parts;
+  const { width } = useWindowDimensions();
   const { entries, unsentIds } = useTimeline(machine);
   const latest = entries
     .flatMap((entry) => (entry.type === 'log' ? entry.log : []))
@@ -43,7 +45,7 @@ export function OverviewTab({
   ];
   // What is wrong with a machine matters more than how it looks.
   if (isDown(machine.status)) lead.reverse();
-  const Lead = useIsWide() && machine.photoKey ? Columns : Stack;
+  const Lead = width >= SIDE_BY_SIDE_FROM && machine.photoKey ? Columns : Stack;
   return (
     <Stack>
       <Lead>{lead}</Lead>

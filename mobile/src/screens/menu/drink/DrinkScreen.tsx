@@ -75,7 +75,10 @@ function Drink({
         />
       )}
       <SizeChooser drink={drink} size={size} onChange={setSizeName} />
-      <Problems problems={cost.problems} />
+      <Problems
+        problems={cost.problems}
+        onEdit={() => open('DrinkForm', { id })}
+      />
       <MarginCard
         drink={drink}
         size={size}

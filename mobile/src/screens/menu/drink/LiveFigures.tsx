@@ -12,6 +12,9 @@ import { useLiveFigures } from './use-live-figures';
 
 const HEADINGS = ['Cost', 'Profit', 'Margin', 'Cost %'];
 
+/** More sizes scroll, so that the keyboard leaves room for the form. */
+const MOST_IN_VIEW = 4;
+
 /** Cost, profit, margin and cost percentage: a row for each size. */
 export function LiveFigures({
   columns,
@@ -20,29 +23,32 @@ export function LiveFigures({
 }): ReactElement {
   const { money } = useMoney();
   const { figuresFor } = useLiveFigures();
+  const rows = columns.map(({ key, name }) => {
+    const figures = figuresFor(key);
+    return (
+      <SizeRow
+        key={key}
+        name={name}
+        cost={money(figures.cost)}
+        profit={money(figures.profit)}
+        margin={formatPercent(figures.marginPercent)}
+        share={formatPercent(costPercent(figures))}
+        tone={
+          figures.marginPercent ? STANDING_TONES[figures.standing] : undefined
+        }
+      />
+    );
+  });
   return (
     <View>
       <Headings hasSizes={columns.length > 1} />
-      <ScrollView tabIndex={columns.length > 4 ? 0 : -1} style={styles.sizes}>
-        {columns.map(({ key, name }) => {
-          const figures = figuresFor(key);
-          return (
-            <SizeRow
-              key={key}
-              name={name}
-              cost={money(figures.cost)}
-              profit={money(figures.profit)}
-              margin={formatPercent(figures.marginPercent)}
-              share={formatPercent(costPercent(figures))}
-              tone={
-                figures.marginPercent
-                  ? STANDING_TONES[figures.standing]
-                  : undefined
-              }
-            />
-          );
-        })}
-      </ScrollView>
+      {rows.length > MOST_IN_VIEW ? (
+        <ScrollView tabIndex={0} style={styles.sizes}>
+          {rows}
+        </ScrollView>
+      ) : (
+        rows
+      )}
     </View>
   );
 }
@@ -88,29 +94,24 @@ const SizeRow = memo(function SizeRow({
         </Text>
       )}
       {HEADINGS.map((heading, index) => (
-        <View
+        <Text
           key={heading}
-          accessible
           role="group"
           aria-label={`${servingName(heading, name)}: ${values[index]}`}
           style={layout.fill}
+          variant={name ? 'strong' : 'subtitle'}
+          tone={heading === 'Margin' ? tone : undefined}
+          align={name ? 'right' : 'center'}
+          numeric
         >
-          <Text
-            variant={name ? 'strong' : 'subtitle'}
-            tone={heading === 'Margin' ? tone : undefined}
-            align={name ? 'right' : 'center'}
-            numeric
-          >
-            {values[index]}
-          </Text>
-        </View>
+          {values[index]}
+        </Text>
       ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  // Four sizes and a glimpse of the next, so that the keyboard leaves room for the form.
-  sizes: { maxHeight: 94 },
+  sizes: { maxHeight: 21 * (MOST_IN_VIEW + 0.5) },
   row: { flexDirection: 'row', alignItems: 'center' },
 });

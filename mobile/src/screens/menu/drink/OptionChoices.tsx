@@ -1,7 +1,7 @@
 import type { MenuOption } from '@coffee-cart/core/contracts/menu';
 import { describeOption } from '@coffee-cart/core/costing';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useMoney } from '../../../auth/account';
 import { Button } from '../../../components/Button';
@@ -12,7 +12,7 @@ import { useNav } from '../../../navigation/use-nav';
 import { findById } from '../use-recipe-book';
 import type { DrinkValues } from './drink-form';
 
-export function OptionChoices({
+export const OptionChoices = memo(function OptionChoices({
   options,
 }: {
   options: readonly MenuOption[];
@@ -59,4 +59,4 @@ export function OptionChoices({
       />
     </Labelled>
   );
-}
+});

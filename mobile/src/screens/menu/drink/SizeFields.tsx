@@ -1,31 +1,23 @@
 import { MENU_LIMITS } from '@coffee-cart/core/contracts/menu';
-import {
-  servingName,
-  sizeNameProblems,
-  suggestedPrice,
-} from '@coffee-cart/core/costing';
-import { formatQuantity, toDecimal } from '@coffee-cart/core/numbers';
+import { servingName, sizeNameProblems } from '@coffee-cart/core/costing';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { useMoney } from '../../../auth/account';
 import { Button } from '../../../components/Button';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { TextField } from '../../../components/form/TextField';
 import { IconButton } from '../../../components/IconButton';
-import { layout } from '../../../components/layout';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { columnKey, type Column } from '../editor/rows';
-import { needsPrice } from '../standing';
 import type { DrinkValues } from './drink-form';
-import { useLiveFigures } from './use-live-figures';
+import { Suggestion } from './Suggestion';
 
 /** One price, until a second size is added; then a name and a price for each. */
-export function SizeFields({
+export const SizeFields = memo(function SizeFields({
   columns,
 }: {
   columns: readonly Column[];
@@ -112,55 +104,14 @@ export function SizeFields({
                 add
               )}
             </Row>
-            <Suggestion
-              sizeKey={key}
-              onUse={(price) =>
-                setValue(`sizes.${index}.price`, price, {
-                  shouldDirty: true,
-                  shouldValidate: true,
-                })
-              }
-            />
+            <Suggestion sizeKey={key} index={index} />
           </Stack>
         );
       })}
       {hasSizes && add}
     </Stack>
   );
-}
-
-function Suggestion({
-  sizeKey,
-  onUse,
-}: {
-  sizeKey: string;
-  onUse: (price: string) => void;
-}): ReactElement | null {
-  const { money } = useMoney();
-  const { pricing, figuresFor } = useLiveFigures();
-  const { cost, standing } = figuresFor(sizeKey);
-  const price = needsPrice(standing) && suggestedPrice(cost, pricing);
-  if (!price) return null;
-  const isBelow = standing === 'below_target';
-  return (
-    <Row>
-      <Text
-        variant="small"
-        tone={isBelow ? 'danger' : 'muted'}
-        style={layout.fill}
-      >
-        {isBelow ? 'Below' : 'For'} the{' '}
-        {formatQuantity(pricing.targetMarginPercent)}% target
-      </Text>
-      <Button
-        compact
-        variant="text"
-        label={`Use ${money(price)}`}
-        onPress={() => onUse(toDecimal(price))}
-      />
-    </Row>
-  );
-}
+});
 
 // Clears the field's label, so that the button lines up with its box.
 const styles = StyleSheet.create({ besideField: { marginTop: 24 } });

@@ -1,7 +1,7 @@
 import { MENU_LIMITS } from '@coffee-cart/core/contracts/menu';
 import { addCosts } from '@coffee-cart/core/costing';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '../../../auth/account';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** The ingredients of a drink, batch or add-on. It goes inside a `RecipeForm`. */
-export function LinesEditor({
+export const LinesEditor = memo(function LinesEditor({
   book,
   columns = ONLY_COLUMN,
   within,
@@ -77,7 +77,7 @@ export function LinesEditor({
       <LiveProblems columns={columns} />
     </>
   );
-}
+});
 
 function Subtotals({
   columns,

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { TextField } from '../../../components/form/TextField';
 
-export function MethodField(): ReactElement {
+export const MethodField = memo(function MethodField(): ReactElement {
   const { control } = useFormContext<{ method: string }>();
   return (
     <TextField
@@ -13,4 +13,4 @@ export function MethodField(): ReactElement {
       multiline
     />
   );
-}
+});

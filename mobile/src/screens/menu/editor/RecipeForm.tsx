@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { ConflictSheet } from './ConflictSheet';
@@ -23,8 +23,10 @@ export function RecipeForm<Values extends RowsValues>({
   figures,
   children,
 }: Props<Values>): ReactElement {
+  // Its methods never change, and its state would redraw every line when it did.
+  const [methods] = useState(form);
   return (
-    <FormProvider {...form}>
+    <FormProvider {...methods}>
       <LiveCosts coster={book.coster} columns={columns}>
         <FormScreen form={form} title={title} footer={figures}>
           {children}
