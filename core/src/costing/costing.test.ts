@@ -26,6 +26,7 @@ import {
   describeProblem,
   figuresOf,
   findLoop,
+  formatMargin,
   itemIdsIn,
   lostUnits,
   recipeRows,
@@ -451,4 +452,11 @@ describe('when prices move', () => {
       { date: '2026-06-01', costs: ['0.94'], estimated: false },
     ]);
   });
+});
+
+it('never rounds a margin up onto the target that it misses', () => {
+  const shown = ['69.94', '69.96', '69.999', '70.04', null].map((margin) =>
+    formatMargin(margin, '70'),
+  );
+  expect(shown).toEqual(['69.9%', '69.96%', '69.99%', '70.0%', '—']);
 });

@@ -1,6 +1,12 @@
 import type { Pricing } from '../contracts/account';
 import type { Standing } from '../contracts/menu';
-import { formatQuantity, type Decimal, type Exact } from '../numbers';
+import {
+  exact,
+  formatPercent,
+  formatQuantity,
+  type Decimal,
+  type Exact,
+} from '../numbers';
 import { HUNDRED, minus, over, plus, times, unreduced } from './unreduced';
 
 export interface Figures {
@@ -88,4 +94,16 @@ export function describePricing(pricing: Pricing): string {
   return pricing.pricesIncludeTax
     ? `${target} after ${pricing.taxPercent}% tax`
     : target;
+}
+
+/** A margin that misses its target never reads as meeting it: 69.96%, not 70.0%. */
+export function formatMargin(
+  marginPercent: Decimal | Exact | null | undefined,
+  target: Decimal,
+): string {
+  const margin = marginPercent == null ? null : exact(marginPercent);
+  const roundsOntoTarget = margin?.lt(target) && margin.round(1).gte(target);
+  return margin && roundsOntoTarget
+    ? `${formatQuantity(margin.floor(2))}%`
+    : formatPercent(margin);
 }

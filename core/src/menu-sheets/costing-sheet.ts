@@ -17,6 +17,7 @@ import {
   type RecipeBook,
   type SizeRecipe,
 } from '../costing';
+import { formatMargin } from '../costing/margin';
 import { batchesBehind } from '../costing/usage';
 import { formatDate, type CalendarDate } from '../dates';
 import {
@@ -92,7 +93,7 @@ function summaryRow(
     money(size.price),
     money(cost.total),
     money(profit),
-    formatPercent(marginPercent),
+    formatMargin(marginPercent, pricing.targetMarginPercent),
     `${formatQuantity(pricing.targetMarginPercent)}%`,
     standing !== 'on_target' && money(suggestedPrice(cost.total, pricing)),
   ];

@@ -38,8 +38,6 @@ import { api } from './client';
 /** A record that belongs to a machine. */
 type Part = { id: string; equipmentId: string };
 
-export const equipmentKeys = { all: ['equipment'] } as const;
-
 export const machinePath = (id: string): string => `/equipment/${id}`;
 
 const partPath = (kind: string, { id, equipmentId }: Part): string =>
@@ -54,12 +52,12 @@ export const fetchAllLogs = (id: string): Promise<MaintenanceLog[]> =>
   api.list(`${machinePath(id)}/logs`);
 
 export const equipmentListQuery = queryOptions({
-  queryKey: [...equipmentKeys.all, 'list'],
+  queryKey: ['equipment', 'list'],
   queryFn: () => api.list<Equipment>('/equipment'),
 });
 
 export const upcomingQuery = queryOptions({
-  queryKey: [...equipmentKeys.all, 'upcoming'],
+  queryKey: ['equipment', 'upcoming'],
   queryFn: () => api.get<EquipmentUpcoming>('/equipment/upcoming'),
 });
 
@@ -68,7 +66,7 @@ export const useEquipmentList = (): UseQueryResult<Equipment[]> =>
 
 export const useEquipment = (id: string): UseQueryResult<EquipmentDetail> =>
   useQuery({
-    queryKey: [...equipmentKeys.all, 'machine', id],
+    queryKey: ['equipment', 'machine', id],
     queryFn: () => fetchEquipment(id),
   });
 
@@ -77,7 +75,7 @@ export const useUpcoming = (): UseQueryResult<EquipmentUpcoming> =>
 
 export const useFleetTotals = (): UseQueryResult<FleetTotals> =>
   useQuery({
-    queryKey: [...equipmentKeys.all, 'totals'],
+    queryKey: ['equipment', 'totals'],
     queryFn: () => api.get<FleetTotals>('/equipment/totals'),
   });
 
@@ -85,7 +83,7 @@ export const useLogPages = (
   id: string,
 ): UseInfiniteQueryResult<InfiniteData<Page<MaintenanceLog>>> =>
   useInfiniteQuery({
-    queryKey: [...equipmentKeys.all, 'logs', id],
+    queryKey: ['equipment', 'logs', id],
     queryFn: ({ pageParam: cursor }) =>
       api.get<Page<MaintenanceLog>>(`${machinePath(id)}/logs`, { cursor }),
     initialPageParam: null as string | null,

@@ -1,4 +1,3 @@
-import { LIMITS } from '@coffee-cart/core/contracts/limits';
 import type { ReactElement } from 'react';
 import { discardImage, type PickedImage } from '../device/images';
 import { ArrangeButtons, moved } from './ArrangeButtons';
@@ -11,7 +10,6 @@ interface Props {
   value: readonly PickedImage[];
   onChange: (images: PickedImage[]) => void;
   label?: string;
-  max?: number;
 }
 
 /** Photos for a record that does not exist yet. Once it does, `attachPhotos`. */
@@ -19,7 +17,6 @@ export function PhotoPicker({
   value,
   onChange,
   label = 'Photos',
-  max = LIMITS.photosPerRecord,
 }: Props): ReactElement {
   const { open, viewing } = useViewer(value);
 
@@ -34,7 +31,7 @@ export function PhotoPicker({
       <PhotoTray
         label={label}
         count={value.length}
-        max={max}
+
         onPicked={(images) => onChange([...value, ...images])}
       >
         {value.map((image, at) => (

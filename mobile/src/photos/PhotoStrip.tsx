@@ -1,4 +1,3 @@
-import { LIMITS } from '@coffee-cart/core/contracts/limits';
 import type { PhotoOwner } from '@coffee-cart/core/contracts/photos';
 import type { ReactElement } from 'react';
 import { deletePhoto, orderPhotos, usePhotos } from '../api/photos';
@@ -18,7 +17,6 @@ interface Props {
   owner: PhotoOwner;
   label?: string;
   editable?: boolean;
-  max?: number;
 }
 
 /** A saved record's photos. Each change is saved as it is made. */
@@ -26,7 +24,6 @@ export function PhotoStrip({
   owner,
   label = 'Photos',
   editable = true,
-  max = LIMITS.photosPerRecord,
 }: Props): ReactElement | null {
   const online = useOnline();
   const photos = usePhotos(owner);
@@ -56,7 +53,7 @@ export function PhotoStrip({
       <PhotoTray
         label={label}
         count={keys.length + uploads.length}
-        max={max}
+
         onPicked={
           editable ? (images) => attachPhotos(owner, images) : undefined
         }

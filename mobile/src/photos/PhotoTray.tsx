@@ -1,3 +1,4 @@
+import { LIMITS } from '@coffee-cart/core/contracts/limits';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -29,10 +30,12 @@ const SOURCES = [
   },
 ] as const;
 
+const MOST = LIMITS.photosPerRecord;
+
 interface Props {
   label: string;
   count: number;
-  max: number;
+
   /** Without it, nothing can be added. */
   onPicked?: (images: PickedImage[]) => void;
   children: ReactNode;
@@ -42,7 +45,6 @@ interface Props {
 export function PhotoTray({
   label,
   count,
-  max,
   onPicked,
   children,
 }: Props): ReactElement {
@@ -50,7 +52,7 @@ export function PhotoTray({
 
   async function pick(source: ImageSource): Promise<void> {
     setPicking(source);
-    const images = await pickImages(source, max - count);
+    const images = await pickImages(source, MOST - count);
     setPicking(null);
     if (images.length > 0) onPicked?.(images);
   }
@@ -59,18 +61,18 @@ export function PhotoTray({
     <Stack gap="sm" role="group" aria-label={label}>
       <Row spread>
         <Text variant="label">{label}</Text>
-        {max > 1 && count > 0 && (
+        {count > 0 && (
           <Text
             variant="small"
             tone="muted"
             numeric
-          >{`${count} of ${max}`}</Text>
+          >{`${count} of ${MOST}`}</Text>
         )}
       </Row>
       <Row wrap>
         {children}
         {onPicked &&
-          count < max &&
+          count < MOST &&
           SOURCES.map(({ source, icon: Glyph, word, label: action }) => (
             <Touchable
               key={source}

@@ -3,6 +3,7 @@ export { PhotoCarousel } from './PhotoCarousel';
 export { PhotoImage } from './PhotoImage';
 export { PhotoPicker } from './PhotoPicker';
 export { PhotoRow } from './PhotoRow';
+export { PhotosField } from './PhotosField';
 export { PhotoStrip } from './PhotoStrip';
 export { PhotoViewer } from './PhotoViewer';
 export { Thumbnail } from './Thumbnail';

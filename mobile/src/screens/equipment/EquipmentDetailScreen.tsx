@@ -1,5 +1,4 @@
 import type { EquipmentDetail } from '@coffee-cart/core/contracts/equipment';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -9,6 +8,7 @@ import { useEquipment, useEquipmentList } from '../../api/equipment';
 import { useIsOwner } from '../../auth/account';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
+import { editAction } from '../../components/header-actions';
 import { layout } from '../../components/layout';
 import { hasData, QueryStatus } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -68,10 +68,8 @@ function MachineScreen({
           onPress: () => open('EquipmentLabels', { equipmentId: id }),
         },
         isOwner && {
-          label: 'Edit',
-          icon: Pencil,
-          needsConnection: true,
-          onPress: () => open('EquipmentForm', { id }),
+          ...editAction(() => open('EquipmentForm', { id })),
+          showLabel: false,
         },
       ]}
       footer={

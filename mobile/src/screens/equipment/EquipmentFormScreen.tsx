@@ -28,7 +28,7 @@ import { attachPhotos } from '../../photos';
 import { VendorField } from '../vendors/VendorField';
 import { wordsInUse } from './looks';
 import { machineInput, machineValues } from './machine-values';
-import { PhotosField } from './PhotosField';
+import { PhotosField } from '../../photos';
 import { SameSerial } from './SameSerial';
 import { TermFields } from './TermFields';
 import { ValueFields } from './ValueFields';

@@ -3,7 +3,6 @@ import {
   matchesFilter,
   type FleetFilter,
 } from '@coffee-cart/core/equipment';
-import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -14,6 +13,7 @@ import { useEquipmentList } from '../../api/equipment';
 import { useIsOwner, useToday } from '../../auth/account';
 import { Button } from '../../components/Button';
 import type { EmptyStateProps } from '../../components/EmptyState';
+import { addAction } from '../../components/header-actions';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
@@ -53,12 +53,7 @@ export default function EquipmentScreen({
   const filters = describeFilter(filter);
   const hasAny = machines.length > 0;
 
-  const add = {
-    label: 'Add',
-    icon: Plus,
-    needsConnection: true,
-    onPress: () => open('EquipmentForm'),
-  };
+  const add = addAction(() => open('EquipmentForm'));
   const showAll = (): void => {
     setText('');
     setFilter({});
@@ -98,7 +93,7 @@ export default function EquipmentScreen({
             icon: QrCode,
             onPress: () => open('EquipmentLabels'),
           },
-        isOwner && { ...add, showLabel: true },
+        isOwner && add,
         !isOwner &&
           hasAny && {
             label: 'Report a fault',

@@ -25,7 +25,7 @@ import { Thumbnail, type PickedImage } from '../../photos';
 import { space } from '../../theme';
 import { describeMachine } from './looks';
 import { MachineTiles } from './MachineTiles';
-import { PhotosField } from './PhotosField';
+import { PhotosField } from '../../photos';
 import { reportFault } from './queued';
 
 const SYMPTOMS = [

@@ -10,7 +10,7 @@ import { MoneyField } from '../../../components/form/MoneyField';
 import { TextField } from '../../../components/form/TextField';
 import type { PickedImage } from '../../../photos';
 import { VendorField } from '../../vendors/VendorField';
-import { PhotosField } from '../PhotosField';
+import { PhotosField } from '../../../photos';
 
 export interface EntryValues {
   description: string;

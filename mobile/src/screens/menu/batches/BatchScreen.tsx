@@ -2,7 +2,6 @@ import type { Batch } from '@coffee-cart/core/contracts/menu';
 import { measuresOf } from '@coffee-cart/core/costing';
 import { exact, toDecimal, type Decimal } from '@coffee-cart/core/numbers';
 import { formatAmount, unitLabel, unitsFor } from '@coffee-cart/core/units';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
 import { batchWrites, useBatches } from '../../../api/menu';
@@ -10,6 +9,7 @@ import { recordIn } from '../../../api/record-in';
 import { useIsOwner } from '../../../auth/account';
 import { Chip } from '../../../components/Chip';
 import { Columns } from '../../../components/Columns';
+import { editAction } from '../../../components/header-actions';
 import { NumberBox } from '../../../components/inputs/NumberBox';
 import { SelectBox } from '../../../components/inputs/SelectBox';
 import { Notice } from '../../../components/Notice';
@@ -74,13 +74,7 @@ function BatchCard({ batch }: { batch: Batch }): ReactElement {
               unit: card.yieldUnit,
             }),
         },
-        isOwner && {
-          label: 'Edit',
-          icon: Pencil,
-          showLabel: true,
-          needsConnection: true,
-          onPress: () => open('BatchForm', { id }),
-        },
+        isOwner && editAction(() => open('BatchForm', { id })),
       ]}
     >
       {batch.archived && (

@@ -1,10 +1,10 @@
 import type { Batch } from '@coffee-cart/core/contracts/menu';
 import { formatAmount } from '@coffee-cart/core/units';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useBatches } from '../../../api/menu';
 import { useIsOwner, useMoney } from '../../../auth/account';
+import { addAction } from '../../../components/header-actions';
 import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
@@ -20,12 +20,7 @@ export default function BatchesScreen(): ReactElement {
   const batches = query.data
     ?.filter(({ archived }) => isOwner || !archived)
     .sort((a, b) => Number(a.archived) - Number(b.archived));
-  const add = {
-    label: 'Add',
-    icon: Plus,
-    needsConnection: true,
-    onPress: () => open('BatchForm'),
-  };
+  const add = addAction(() => open('BatchForm'));
   const pillFor = ({ archived, cost }: Batch): ReactElement | false =>
     archived ? (
       <Pill label="Archived" />
@@ -34,11 +29,7 @@ export default function BatchesScreen(): ReactElement {
     );
 
   return (
-    <Screen
-      title="Batches"
-      scroll={false}
-      actions={[isOwner && { ...add, showLabel: true }]}
-    >
+    <Screen title="Batches" scroll={false} actions={[isOwner && add]}>
       <List
         query={query}
         items={batches}

@@ -1,6 +1,10 @@
 import type { MenuItem } from '@coffee-cart/core/contracts/menu';
-import { describeProblem, pricingFor } from '@coffee-cart/core/costing';
-import { formatPercent, formatQuantity } from '@coffee-cart/core/numbers';
+import {
+  describeProblem,
+  formatMargin,
+  pricingFor,
+} from '@coffee-cart/core/costing';
+import { formatQuantity } from '@coffee-cart/core/numbers';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { memo } from 'react';
 import { useMoney } from '../../../auth/account';
@@ -70,7 +74,7 @@ export const MarginRow = memo(function MarginRow({
                 tone={standing === 'below_target' ? 'danger' : undefined}
                 numeric
               >
-                {formatPercent(marginPercent)}
+                {formatMargin(marginPercent, targetMarginPercent)}
               </Text>
             </Row>
             <MarginBar

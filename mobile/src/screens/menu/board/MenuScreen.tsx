@@ -1,7 +1,6 @@
 import { describePricing } from '@coffee-cart/core/costing';
 import Coffee from 'lucide-react-native/icons/coffee';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {
@@ -14,6 +13,7 @@ import {
 import { useDrinks } from '../../../api/menu';
 import { useIsOwner } from '../../../auth/account';
 import { Button } from '../../../components/Button';
+import { addAction } from '../../../components/header-actions';
 import { List } from '../../../components/List';
 import { Screen } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
@@ -46,12 +46,7 @@ export default function MenuScreen({
   const shown = useMemo(() => find(settled), [find, settled]);
   const hasAny = drinks.some(({ archived }) => isOwner || !archived);
 
-  const add = {
-    label: 'Add',
-    icon: Plus,
-    needsConnection: true,
-    onPress: () => open('DrinkForm'),
-  };
+  const add = addAction(() => open('DrinkForm'));
   const Row = isOwner ? MarginRow : PriceRow;
 
   return (
@@ -67,7 +62,7 @@ export default function MenuScreen({
                 icon: Printer,
                 onPress: () => setPrinting(true),
               },
-              { ...add, showLabel: true },
+              add,
             ]
           : [
               {

@@ -1,10 +1,10 @@
 import type { MenuItem } from '@coffee-cart/core/contracts/menu';
 import { pricingFor, sizeCost } from '@coffee-cart/core/costing';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { drinkWrites } from '../../../api/menu';
 import { partOf } from '../../../api/record-in';
+import { editAction } from '../../../components/header-actions';
 import { Notice } from '../../../components/Notice';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { Screen } from '../../../components/Screen';
@@ -59,13 +59,7 @@ function Drink({
           icon: BookOpenText,
           onPress: () => open('RecipeCard', { id }),
         },
-        {
-          label: 'Edit',
-          icon: Pencil,
-          showLabel: true,
-          needsConnection: true,
-          onPress: () => open('DrinkForm', { id }),
-        },
+        editAction(() => open('DrinkForm', { id })),
       ]}
     >
       {drink.archived && (

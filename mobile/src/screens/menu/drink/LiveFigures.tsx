@@ -1,4 +1,8 @@
-import { costPercent, servingName } from '@coffee-cart/core/costing';
+import {
+  costPercent,
+  formatMargin,
+  servingName,
+} from '@coffee-cart/core/costing';
 import { formatPercent } from '@coffee-cart/core/numbers';
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -22,7 +26,7 @@ export function LiveFigures({
   columns: readonly Column[];
 }): ReactElement {
   const { money } = useMoney();
-  const { figuresFor } = useLiveFigures();
+  const { pricing, figuresFor } = useLiveFigures();
   const rows = columns.map(({ key, name }) => {
     const figures = figuresFor(key);
     return (
@@ -31,7 +35,10 @@ export function LiveFigures({
         name={name}
         cost={money(figures.cost)}
         profit={money(figures.profit)}
-        margin={formatPercent(figures.marginPercent)}
+        margin={formatMargin(
+          figures.marginPercent,
+          pricing.targetMarginPercent,
+        )}
         share={formatPercent(costPercent(figures))}
         tone={
           figures.marginPercent ? STANDING_TONES[figures.standing] : undefined

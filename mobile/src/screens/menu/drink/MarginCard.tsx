@@ -4,6 +4,7 @@ import {
   costPercent,
   describePricing,
   figuresOf,
+  formatMargin,
   netPrice,
   servingName,
   suggestedPrice,
@@ -65,6 +66,10 @@ export function MarginCard({
 }: Props): ReactElement {
   const { money } = useMoney();
   const figures = figuresOf(cost, size.price, pricing);
+  const margin = formatMargin(
+    figures.marginPercent,
+    pricing.targetMarginPercent,
+  );
   const suggested = suggestedPrice(cost, pricing);
   const undo = useWrite(reprice);
   const apply = useWrite(
@@ -87,13 +92,13 @@ export function MarginCard({
           gap="none"
           accessible
           role="group"
-          aria-label={`Margin: ${formatPercent(figures.marginPercent)}`}
+          aria-label={`Margin: ${margin}`}
         >
           <Text variant="label" tone="muted">
             Margin
           </Text>
           <Text variant="display" numeric>
-            {formatPercent(figures.marginPercent)}
+            {margin}
           </Text>
         </Stack>
         <Stack gap="sm" align="flex-end">

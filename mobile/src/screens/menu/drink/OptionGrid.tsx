@@ -2,10 +2,11 @@ import type { Pricing } from '@coffee-cart/core/contracts/account';
 import type { MenuItem } from '@coffee-cart/core/contracts/menu';
 import {
   costOption,
+  formatMargin,
   servingName,
   type OptionFigures,
 } from '@coffee-cart/core/costing';
-import { formatPercent, NO_FIGURE } from '@coffee-cart/core/numbers';
+import type { Decimal } from '@coffee-cart/core/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMoney } from '../../../auth/account';
@@ -58,6 +59,7 @@ export function OptionGrid({
                   title={servingName(option.name, name)}
                   sizeName={name}
                   figures={cells[index] ?? null}
+                  target={pricing.targetMarginPercent}
                 />
               ))}
             </Row>
@@ -77,10 +79,12 @@ function Cell({
   title,
   sizeName,
   figures,
+  target,
 }: {
   title: string;
   sizeName: string;
   figures: OptionFigures | null;
+  target: Decimal;
 }): ReactElement {
   const { money } = useMoney();
   const extra = figures?.extraCost;
@@ -98,7 +102,7 @@ function Cell({
         }
         numeric
       >
-        {figures ? formatPercent(figures.marginPercent) : NO_FIGURE}
+        {formatMargin(figures?.marginPercent, target)}
       </Text>
       {!figures && (
         <Text variant="caption" tone="muted">

@@ -5,6 +5,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import type { ReactElement } from 'react';
 import { useDrinks, useOptions } from '../../../api/menu';
 import { useMoney } from '../../../auth/account';
+import { addAction } from '../../../components/header-actions';
 import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
@@ -16,18 +17,9 @@ export default function OptionsScreen(): ReactElement {
   const { money } = useMoney();
   const options = useOptions();
   const { data: drinks = [] } = useDrinks();
-  const add = {
-    label: 'Add',
-    icon: Plus,
-    needsConnection: true,
-    onPress: () => open('MenuOptionForm'),
-  };
+  const add = addAction(() => open('MenuOptionForm'));
   return (
-    <Screen
-      title="Swaps and add-ons"
-      scroll={false}
-      actions={[{ ...add, showLabel: true }]}
-    >
+    <Screen title="Swaps and add-ons" scroll={false} actions={[add]}>
       <List
         query={options}
         items={options.data}
