@@ -4,9 +4,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { photoPath } from '../api/photos';
 import { serverUrl } from '../api/server-url';
-import { onSignOut, useSession } from '../auth/session';
+import { useSession } from '../auth/session';
 import type { ImageSize, PickedImage } from '../device/image-types';
-import { clearImageCache, RemoteImage } from '../device/RemoteImage';
+import { RemoteImage } from '../device/RemoteImage';
 import { useOnline } from '../offline/connection';
 import { colors } from '../theme';
 
@@ -15,8 +15,6 @@ export type Shown = string | PickedImage;
 
 export const idOf = (photo: Shown): string =>
   typeof photo === 'string' ? photo : photo.id;
-
-onSignOut(clearImageCache);
 
 interface Props {
   photo: Shown;

@@ -1,15 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import {
-  lazy,
-  Suspense,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { deferred } from '../components/deferred';
 import { IconButton } from '../components/IconButton';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { Row } from '../components/Row';
@@ -22,7 +17,7 @@ import type { StageProps } from './PhotoStage';
 import { clamp } from './zoom';
 
 // The gesture library is large, and nothing else needs it at start.
-const PhotoStage = lazy(() => import('./PhotoStage'));
+const PhotoStage = deferred(() => import('./PhotoStage'));
 
 interface Props extends StageProps {
   onClose: () => void;

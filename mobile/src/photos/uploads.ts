@@ -91,6 +91,9 @@ export function useResumeUploads(): void {
 }
 
 onSignOut((ending) => {
+  void import('../device/RemoteImage').then(({ clearImageCache }) =>
+    clearImageCache(),
+  );
   if (ending !== 'signed-out' && ending !== 'deactivated') return;
   for (const { image } of saved()) discardImage(image);
 });

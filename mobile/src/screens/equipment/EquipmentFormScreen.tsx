@@ -24,11 +24,11 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
-import { attachPhotos } from '../../photos';
+import { attachPhotos, PhotosField } from '../../photos';
 import { VendorField } from '../vendors/VendorField';
 import { wordsInUse } from './looks';
 import { machineInput, machineValues } from './machine-values';
-import { PhotosField } from '../../photos';
+
 import { SameSerial } from './SameSerial';
 import { TermFields } from './TermFields';
 import { ValueFields } from './ValueFields';

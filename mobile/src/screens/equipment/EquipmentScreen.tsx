@@ -1,3 +1,4 @@
+import type { Equipment } from '@coffee-cart/core/contracts/equipment';
 import {
   attentionFirst,
   matchesFilter,
@@ -21,6 +22,7 @@ import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useFoundRows } from '../../components/use-found-rows';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
 import { describeFilter, FilterSheet } from './list/FilterSheet';
@@ -39,17 +41,17 @@ export default function EquipmentScreen({
   const [filter, setFilter] = useState<FleetFilter>(
     (show && SHORTCUTS[show]?.filter) ?? {},
   );
+  const [text, setText] = useState('');
   const [isFiltering, setFiltering] = useState(false);
 
   const machines = useMemo(
     () => attentionFirst(query.data ?? [], today),
     [query.data, today],
   );
-  const { text, setText, found } = useMachineSearch(machines);
-  const shown = useMemo(
-    () => found.filter((machine) => matchesFilter(machine, filter, today)),
-    [found, filter, today],
-  );
+  const search = useMachineSearch(machines);
+  const find = (typed: string): Equipment[] =>
+    search(typed).filter((machine) => matchesFilter(machine, filter, today));
+  const shown = useFoundRows(text, find);
   const filters = describeFilter(filter);
   const hasAny = machines.length > 0;
 
@@ -107,7 +109,7 @@ export default function EquipmentScreen({
         query={query}
         items={shown}
         empty={empty}
-        extraData={query.dataUpdatedAt}
+        reuseRows
         renderItem={(machine) => (
           <MachineRow machine={machine} dataUpdatedAt={query.dataUpdatedAt} />
         )}

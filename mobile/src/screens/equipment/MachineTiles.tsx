@@ -2,7 +2,7 @@ import type { Equipment } from '@coffee-cart/core/contracts/equipment';
 import { isDown, STATUS_LABELS } from '@coffee-cart/core/equipment';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
@@ -10,6 +10,7 @@ import { List } from '../../components/List';
 import { SearchBox } from '../../components/SearchBox';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useFoundRows } from '../../components/use-found-rows';
 import { Thumbnail } from '../../photos';
 import { space, tones } from '../../theme';
 import { useMachineSearch } from './use-machine-search';
@@ -23,10 +24,12 @@ interface Props {
 
 /** Large targets, two to a row, for choosing a machine with one thumb. */
 export function MachineTiles({ machines, onPick }: Props): ReactElement {
-  const { text, setText, found } = useMachineSearch(machines);
+  const [text, setText] = useState('');
+  const found = useFoundRows(text, useMachineSearch(machines));
   return (
     <List
       items={found}
+      reuseRows
       numColumns={2}
       columnWrapperStyle={styles.pair}
       contentContainerStyle={layout.narrow}

@@ -1,4 +1,7 @@
-import type { Equipment } from '@coffee-cart/core/contracts/equipment';
+import type {
+  Equipment,
+  EquipmentStatus,
+} from '@coffee-cart/core/contracts/equipment';
 import { describeDay } from '@coffee-cart/core/dates';
 import {
   COVER_LABELS,
@@ -31,15 +34,23 @@ interface Props {
   dataUpdatedAt: number;
 }
 
-export const MachineRow = memo(function MachineRow({
+/** Split in two, so that a refresh redraws only the rows that it changed. */
+export function MachineRow({ machine, dataUpdatedAt }: Props): ReactElement {
+  const { status } = useStatusAfterQueue({ dataUpdatedAt }, machine);
+  return <MachineCard machine={machine} status={status} />;
+}
+
+const MachineCard = memo(function MachineCard({
   machine,
-  dataUpdatedAt,
-}: Props): ReactElement {
+  status,
+}: {
+  machine: Equipment;
+  status: EquipmentStatus;
+}): ReactElement {
   const { open } = useNav();
   const today = useToday();
   const { money } = useMoney();
   const { id, nextCare, warrantyState, endingCover, value } = machine;
-  const { status } = useStatusAfterQueue({ dataUpdatedAt }, machine);
   const care = nextCare && dueState(nextCare.nextDue, today);
   return (
     <Card

@@ -1,4 +1,5 @@
 import type { Batch } from '@coffee-cart/core/contracts/menu';
+import type { Coster } from '@coffee-cart/core/costing';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Columns } from '../../../components/Columns';
@@ -9,7 +10,7 @@ import { DensityField } from '../../stock/fields/DensityField';
 import { UnitField } from '../../stock/fields/UnitField';
 import { UnitSizesField } from '../../stock/fields/UnitSizesField';
 import { LinesEditor } from '../editor/LinesEditor';
-import { useLiveCosts } from '../editor/LiveCosts';
+import { useCostsNow } from '../editor/LiveCosts';
 import { MethodField } from '../editor/MethodField';
 import { recipeScreen } from '../editor/recipe-screen';
 import { RecipeForm } from '../editor/RecipeForm';
@@ -27,7 +28,7 @@ function BatchForm(editor: Editor<BatchValues, Batch>): ReactElement {
     <RecipeForm
       {...editor}
 
-      figures={<LiveBatchFigures />}
+      figures={<LiveBatchFigures coster={book.coster} />}
     >
       <TextField
         control={control}
@@ -59,12 +60,12 @@ function BatchForm(editor: Editor<BatchValues, Batch>): ReactElement {
   );
 }
 
-function LiveBatchFigures(): ReactElement {
+function LiveBatchFigures({ coster }: { coster: Coster }): ReactElement {
   const [yieldQuantity, unit] = useWatch<
     BatchValues,
     ['yieldQuantity', 'unit']
   >({ name: ['yieldQuantity', 'unit'] });
-  const { total } = useLiveCosts()(columnKey(0));
+  const { total } = useCostsNow(coster)(columnKey(0));
   return (
     <BatchFigures cost={total} yieldQuantity={yieldQuantity} yieldUnit={unit} />
   );

@@ -3,13 +3,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Printer from 'lucide-react-native/icons/printer';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useDrinks } from '../../../api/menu';
 import { useIsOwner } from '../../../auth/account';
 import { Button } from '../../../components/Button';
@@ -17,6 +11,7 @@ import { addAction } from '../../../components/header-actions';
 import { List } from '../../../components/List';
 import { Screen } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
+import { useFoundRows } from '../../../components/use-found-rows';
 import type { RouteProps } from '../../../navigation/routes';
 import { useNav } from '../../../navigation/use-nav';
 import { usePricing } from '../use-recipe-book';
@@ -42,8 +37,9 @@ export default function MenuScreen({
 
   const drinks = useMemo(() => ranked(query.data ?? []), [query.data]);
   const find = useMemo(() => boardSearch(drinks), [drinks]);
-  const settled = useDeferredValue(view);
-  const shown = useMemo(() => find(settled), [find, settled]);
+  const shown = useFoundRows(view.search ?? '', (search) =>
+    find({ ...view, search }),
+  );
   const hasAny = drinks.some(({ archived }) => isOwner || !archived);
 
   const add = addAction(() => open('DrinkForm'));
@@ -77,6 +73,7 @@ export default function MenuScreen({
       <List
         query={query}
         items={shown}
+        reuseRows
         renderItem={(drink) => <Row drink={drink} />}
         header={
           <>

@@ -35,8 +35,7 @@ function DrinkForm(editor: Editor<DrinkValues>): ReactElement {
   return (
     <RecipeForm
       {...editor}
-      columns={columns}
-      figures={<LiveFigures columns={columns} />}
+      figures={<LiveFigures coster={book.coster} columns={columns} />}
     >
       <TextField
         control={control}

@@ -2,6 +2,7 @@ import {
   costPercent,
   formatMargin,
   servingName,
+  type Coster,
 } from '@coffee-cart/core/costing';
 import { formatPercent } from '@coffee-cart/core/numbers';
 import { memo, type ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { useMoney } from '../../../auth/account';
 import { layout } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import type { Tone } from '../../../theme';
+import { useCostsNow } from '../editor/LiveCosts';
 import type { Column } from '../editor/rows';
 import { STANDING_TONES } from '../standing';
 import { useLiveFigures } from './use-live-figures';
@@ -21,12 +23,14 @@ const MOST_IN_VIEW = 4;
 
 /** Cost, profit, margin and cost percentage: a row for each size. */
 export function LiveFigures({
+  coster,
   columns,
 }: {
+  coster: Coster;
   columns: readonly Column[];
 }): ReactElement {
   const { money } = useMoney();
-  const { pricing, figuresFor } = useLiveFigures();
+  const { pricing, figuresFor } = useLiveFigures(useCostsNow(coster));
   const rows = columns.map(({ key, name }) => {
     const figures = figuresFor(key);
     return (

@@ -11,6 +11,7 @@ import { Button } from '../../../components/Button';
 import { layout } from '../../../components/layout';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useLiveCosts } from '../editor/LiveCosts';
 import { needsPrice } from '../standing';
 import type { DrinkValues } from './drink-form';
 import { useLiveFigures } from './use-live-figures';
@@ -23,7 +24,7 @@ export function Suggestion({
   sizeKey: string;
   index: number;
 }): ReactElement | null {
-  const { pricing, figuresFor } = useLiveFigures();
+  const { pricing, figuresFor } = useLiveFigures(useLiveCosts());
   const { cost, standing } = figuresFor(sizeKey);
   const price = needsPrice(standing) && suggestedPrice(cost, pricing);
   if (!price) return null;

@@ -1,8 +1,15 @@
 import { addCosts, type Cost, type Coster } from '@coffee-cart/core/costing';
 import { ZERO } from '@coffee-cart/core/numbers';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useDeferredValue,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useWatch } from 'react-hook-form';
-import { lineIn, type Column, type RowsValues } from './rows';
+import { lineIn, type RowsValues, type RowValues } from './rows';
 
 export interface ColumnCosts extends Cost {
   /** By row; null where the column has none of it. */
@@ -16,33 +23,44 @@ const NOTHING_YET: ColumnCosts = {
   cells: [],
 };
 
-const Costs = createContext<ReadonlyMap<string, ColumnCosts>>(new Map());
+export type CostsOf = (columnKey: string) => ColumnCosts;
+
+const Costs = createContext<CostsOf>(() => NOTHING_YET);
 
 interface Props {
   coster: Coster;
-  columns: readonly Column[];
+
   children: ReactNode;
 }
 
-/** Costs the form once a keystroke. Only the figures under it redraw, not the fields. */
-export function LiveCosts({ coster, columns, children }: Props): ReactElement {
-  const rows = useWatch<RowsValues, 'rows'>({ name: 'rows' });
-  const costs = columns.map(({ key }): [string, ColumnCosts] => {
+/** Works a column out when it is first asked for. */
+function costColumns(coster: Coster, rows: readonly RowValues[]): CostsOf {
+  const known = new Map<string, ColumnCosts>();
+  function workOut(key: string): ColumnCosts {
     const cells = rows.map((row) => {
       const line = lineIn(row, key);
       return line && coster.line(line);
     });
     const filled = cells.filter((cell) => cell !== null);
-    return [
-      key,
-      filled.length > 0 ? { ...addCosts(filled), cells } : NOTHING_YET,
-    ];
-  });
-  return <Costs value={new Map(costs)}>{children}</Costs>;
+    const costs =
+      filled.length > 0 ? { ...addCosts(filled), cells } : NOTHING_YET;
+    known.set(key, costs);
+    return costs;
+  }
+  return (key) => known.get(key) ?? workOut(key);
 }
 
-/** Gives each column's costs by its key. */
-export function useLiveCosts(): (key: string) => ColumnCosts {
-  const costs = use(Costs);
-  return (key) => costs.get(key) ?? NOTHING_YET;
+/** Each column's costs as they stand in the form, at every keystroke. */
+export function useCostsNow(coster: Coster): CostsOf {
+  const rows = useWatch<RowsValues, 'rows'>({ name: 'rows' });
+  return useMemo(() => costColumns(coster, rows), [coster, rows]);
 }
+
+/** The figures among the fields, which redraw just after the keystroke and its totals. */
+export function LiveCosts({ coster, children }: Props): ReactElement {
+  return (
+    <Costs value={useDeferredValue(useCostsNow(coster))}>{children}</Costs>
+  );
+}
+
+export const useLiveCosts = (): CostsOf => use(Costs);

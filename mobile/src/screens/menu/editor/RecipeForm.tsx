@@ -3,11 +3,10 @@ import { FormProvider } from 'react-hook-form';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { ConflictSheet } from './ConflictSheet';
 import { LiveCosts } from './LiveCosts';
-import { ONLY_COLUMN, type Column, type RowsValues } from './rows';
+import type { RowsValues } from './rows';
 import type { Editor } from './use-recipe-form';
 
 interface Props<Values extends RowsValues> extends Editor<Values> {
-  columns?: readonly Column[];
   /** Stays in view above the save button. */
   figures?: ReactNode;
   children: ReactNode;
@@ -19,7 +18,7 @@ export function RecipeForm<Values extends RowsValues>({
   conflict,
   title,
   book,
-  columns = ONLY_COLUMN,
+
   figures,
   children,
 }: Props<Values>): ReactElement {
@@ -27,7 +26,7 @@ export function RecipeForm<Values extends RowsValues>({
   const [methods] = useState(form);
   return (
     <FormProvider {...methods}>
-      <LiveCosts coster={book.coster} columns={columns}>
+      <LiveCosts coster={book.coster}>
         <FormScreen form={form} title={title} footer={figures}>
           {children}
         </FormScreen>
