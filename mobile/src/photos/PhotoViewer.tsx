@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { deferred } from '../components/deferred';
@@ -17,7 +17,7 @@ import type { StageProps } from './PhotoStage';
 import { clamp } from './zoom';
 
 // The gesture library is large, and nothing else needs it at start.
-const PhotoStage = deferred(() => import('./PhotoStage'));
+const PhotoStage = deferred(() => import('./PhotoStage'), null);
 
 interface Props extends StageProps {
   onClose: () => void;
@@ -89,9 +89,7 @@ export function PhotoViewer({
             setFrame({ width: layout.width, height: layout.height })
           }
         >
-          <Suspense>
-            {frame && <PhotoStage {...stage} frame={frame} />}
-          </Suspense>
+          {frame && <PhotoStage {...stage} frame={frame} />}
         </View>
         {children ? (
           <Row wrap style={[styles.bar, styles.actions]}>

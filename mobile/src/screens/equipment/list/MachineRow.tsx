@@ -8,6 +8,7 @@ import {
   dueState,
   STATUS_LABELS,
   WARRANTY_LABELS,
+  type DueState,
 } from '@coffee-cart/core/equipment';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -76,31 +77,51 @@ const MachineCard = memo(function MachineCard({
           </Text>
         ) : null}
       </Row>
-      <Row wrap gap="xs">
-        <Pill label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
-        {care && care !== 'upcoming' && (
-          <Pill
-            label={care === 'due' ? 'Care due' : 'Care overdue'}
-            tone={DUE_TONES[care]}
-            icon={CalendarClock}
-          />
-        )}
-        {endingCover && (
-          <Pill
-            icon={ShieldAlert}
-            tone="warning"
-            label={`${COVER_LABELS[endingCover.kind]} ends ${describeDay(endingCover.lastDay, today)}`}
-          />
-        )}
-        {!endingCover && status !== 'retired' && warrantyState !== 'none' && (
-          <Pill
-            icon={warrantyState === 'expired' ? ShieldOff : ShieldCheck}
-            tone={warrantyState === 'expired' ? 'muted' : 'primary'}
-            label={WARRANTY_LABELS[warrantyState]}
-          />
-        )}
-      </Row>
+      <Flags
+        status={status}
+        care={care}
+        warrantyState={warrantyState}
+        ending={
+          endingCover &&
+          `${COVER_LABELS[endingCover.kind]} ends ${describeDay(endingCover.lastDay, today)}`
+        }
+      />
     </Card>
+  );
+});
+
+interface FlagProps extends Pick<Equipment, 'status' | 'warrantyState'> {
+  care: DueState | null;
+  ending: string | null;
+}
+
+/** Most machines have the same few, so a search seldom redraws them. */
+const Flags = memo(function Flags({
+  status,
+  care,
+  warrantyState,
+  ending,
+}: FlagProps) {
+  const isExpired = warrantyState === 'expired';
+  return (
+    <Row wrap gap="xs">
+      <Pill label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+      {care && care !== 'upcoming' && (
+        <Pill
+          label={care === 'due' ? 'Care due' : 'Care overdue'}
+          tone={DUE_TONES[care]}
+          icon={CalendarClock}
+        />
+      )}
+      {ending && <Pill icon={ShieldAlert} tone="warning" label={ending} />}
+      {!ending && status !== 'retired' && warrantyState !== 'none' && (
+        <Pill
+          icon={isExpired ? ShieldOff : ShieldCheck}
+          tone={isExpired ? 'muted' : 'primary'}
+          label={WARRANTY_LABELS[warrantyState]}
+        />
+      )}
+    </Row>
   );
 });
 
