@@ -1,4 +1,4 @@
-export { discardImage, pickImages, type PickedImage } from '../device/images';
+export type { PickedImage } from '../device/images';
 export { PhotoCarousel } from './PhotoCarousel';
 export { PhotoImage } from './PhotoImage';
 export { PhotoPicker } from './PhotoPicker';

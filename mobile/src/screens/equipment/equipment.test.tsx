@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { page, refusal, renderApp } from '../../../test/render-app';
+import { press, type } from '../../../test/user';
 
 const TODAY = new Date().toISOString().slice(0, 10);
 
@@ -57,8 +58,6 @@ const replies = {
   'GET /vendors': page([]),
 };
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const names = () =>
   screen.getAllByText(/^(Grinder|Fridge)$/).map(({ props }) => props.children);
 
@@ -68,7 +67,7 @@ it('lists what is down first, and searches without accents', async () => {
   expect(names()).toEqual(['Grinder', 'Fridge']);
   expect(screen.queryByText('Value and costs')).toBeNull();
 
-  fireEvent.changeText(screen.getByLabelText('Search equipment'), 'muhl');
+  await type('Search equipment', 'muhl');
   await waitFor(() => expect(names()).toEqual(['Grinder']));
 });
 
@@ -123,7 +122,7 @@ it('sends only what changed, and keeps it when the save is refused', async () =>
       'PATCH /equipment/g1': refusal(507, 'disk_full', 'The disk is full.'),
     },
   });
-  fireEvent.changeText(await screen.findByDisplayValue('MW-65'), 'MW-66');
+  await type('Serial number', 'MW-66');
   await press('Save');
 
   await screen.findByText('The disk is full.');
