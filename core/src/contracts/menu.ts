@@ -180,6 +180,7 @@ export interface CostChange {
   /** Set when the size moved only as ordered with this option. */
   optionName: string | null;
   price: Decimal;
+  targetMarginPercent: Decimal;
   before: Margin;
   after: Margin & { suggestedPrice: Decimal | null };
 }

@@ -57,6 +57,7 @@ export function costChanges(
           sizeName: size.name,
           optionName,
           price: toDecimal(price),
+          targetMarginPercent: pricing.targetMarginPercent,
           before: toMargin(figuresOf(was, price, pricing)),
           after: {
             ...toMargin(figuresOf(now, price, pricing)),

@@ -370,6 +370,7 @@ describe('sizes and options', () => {
         sizeName: '12 oz',
         optionName: 'Oat milk',
         price: '5.2',
+        targetMarginPercent: '70',
         before: { cost: '1.62' },
         after: { cost: '2.1' },
       },

@@ -139,7 +139,7 @@ function optionNotes(
       return (
         figures &&
         note(
-          `${option.name}: price ${money(figures.price)}, cost ${money(figures.cost)}, margin ${formatPercent(figures.marginPercent)}`,
+          `${option.name}: price ${money(figures.price)}, cost ${money(figures.cost)}, margin ${formatMargin(figures.marginPercent, pricing.targetMarginPercent)}`,
         )
       );
     });

@@ -1,7 +1,12 @@
 import type { Equipment } from '@coffee-cart/core/contracts/equipment';
 import { isDown } from '@coffee-cart/core/equipment';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useMemo, useState, type ReactElement } from 'react';
+import {
+  useMemo,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEquipmentList } from '../../api/equipment';
 import { useIsOwner, useToday } from '../../auth/account';
@@ -9,8 +14,12 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
+import { useLeaveGuard } from '../../components/form/leave-guard';
 import { TextField } from '../../components/form/TextField';
-import { useSaveForm } from '../../components/form/use-save-form';
+import {
+  useSaveForm,
+  type SaveState,
+} from '../../components/form/use-save-form';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { toast } from '../../components/overlays/toast';
@@ -36,6 +45,24 @@ const SYMPTOMS = [
   'Jammed',
   'Damaged',
 ];
+
+/** Also reached by "Change", when the report may be half written. */
+function WhichMachine({
+  form,
+  ...tiles
+}: ComponentProps<typeof MachineTiles> & { form: SaveState }): ReactElement {
+  useLeaveGuard(form.dirty);
+  return (
+    <Screen
+      title="Report a fault"
+      subtitle="Which machine?"
+      scroll={false}
+      narrow
+    >
+      <MachineTiles {...tiles} />
+    </Screen>
+  );
+}
 
 function ReportForm({
   machines,
@@ -68,18 +95,8 @@ function ReportForm({
   });
   const { control } = form;
 
-  if (!machine) {
-    return (
-      <Screen
-        title="Report a fault"
-        subtitle="Which machine?"
-        scroll={false}
-        narrow
-      >
-        <MachineTiles machines={machines} onPick={setId} />
-      </Screen>
-    );
-  }
+  if (!machine)
+    return <WhichMachine form={form} machines={machines} onPick={setId} />;
 
   function addSymptom(symptom: string): void {
     const note = `${form.getValues('note').trim()} ${symptom}.`.trim();

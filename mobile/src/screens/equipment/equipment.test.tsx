@@ -90,6 +90,21 @@ it('keeps a fault report made offline, and sends it later', async () => {
   );
 });
 
+it('asks before a half-written report is left from the choice of machine', async () => {
+  const app = await renderApp('equipment/report', { as: 'employee', replies });
+  await press(/Fridge/);
+  await press('Leaking');
+  await press('Change');
+  await press('Back');
+  await press('Keep editing');
+  expect(app.route().name).toBe('ReportFault');
+
+  await press(/Fridge/);
+  expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue(
+    'Leaking.',
+  );
+});
+
 it('logs care in one tap while offline, and undoes it', async () => {
   const app = await renderApp('equipment/g1', {
     as: 'employee',

@@ -1,7 +1,7 @@
 import type { Home } from '@coffee-cart/core/contracts/home';
+import { formatMargin } from '@coffee-cart/core/costing';
 import { describeDay } from '@coffee-cart/core/dates';
 import { describeDue, STATUS_LABELS } from '@coffee-cart/core/equipment';
-import { formatPercent } from '@coffee-cart/core/numbers';
 import { countOf, listNames } from '@coffee-cart/core/text';
 import type { Destination } from '../../navigation/routes';
 import type { Tone } from '../../theme';
@@ -119,7 +119,8 @@ function thinMargins({
     title: `${countOf(belowTargetCount, 'drink')} below target margin`,
     detail: nameSome(
       belowTarget.map(
-        ({ name, marginPercent }) => `${name} ${formatPercent(marginPercent)}`,
+        ({ name, marginPercent, targetMarginPercent }) =>
+          `${name} ${formatMargin(marginPercent, targetMarginPercent)}`,
       ),
       belowTargetCount,
     ),

@@ -1,6 +1,9 @@
 import type { CostChange } from '@coffee-cart/core/contracts/menu';
-import { servingName, worstFirst } from '@coffee-cart/core/costing';
-import { formatPercent } from '@coffee-cart/core/numbers';
+import {
+  formatMargin,
+  servingName,
+  worstFirst,
+} from '@coffee-cart/core/costing';
 import { countOf } from '@coffee-cart/core/text';
 import type { ReactElement } from 'react';
 import { useMoney } from '../../auth/account';
@@ -30,7 +33,18 @@ export function CostChanges({ changes, onLeave }: Props): ReactElement | null {
       <FirstFew
         items={[...changes].sort((a, b) => worstFirst(a.after, b.after))}
       >
-        {({ menuItemId, name, sizeName, optionName, before, after }, index) => {
+        {(
+          {
+            menuItemId,
+            name,
+            sizeName,
+            optionName,
+            targetMarginPercent,
+            before,
+            after,
+          },
+          index,
+        ) => {
           // A move of less than a cent would otherwise look like none.
           const cost =
             money(before.cost) === money(after.cost) ? unitCost : money;
@@ -47,8 +61,8 @@ export function CostChanges({ changes, onLeave }: Props): ReactElement | null {
               }}
             >
               <Text variant="small" tone={isBelow ? 'danger' : 'muted'}>
-                Margin {formatPercent(before.marginPercent)} →{' '}
-                {formatPercent(after.marginPercent)}
+                Margin {formatMargin(before.marginPercent, targetMarginPercent)}{' '}
+                → {formatMargin(after.marginPercent, targetMarginPercent)}
               </Text>
               {after.standing !== 'on_target' && (
                 <Row wrap>

@@ -22,12 +22,7 @@ import { toast } from '../../components/overlays/toast';
 import { QueryScreen } from '../../components/QueryScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { useNav } from '../../navigation/use-nav';
-import {
-  attachPhotos,
-  PhotoPicker,
-  PhotoStrip,
-  type PickedImage,
-} from '../../photos';
+import { attachPhotos, PhotosField, type PickedImage } from '../../photos';
 import { VendorField } from '../vendors/VendorField';
 import { categoryOptions } from './categories';
 import { DensityField } from './fields/DensityField';
@@ -41,15 +36,17 @@ import { UnitChange } from './UnitChange';
 function ItemForm({ saved }: { saved?: InventoryItem }): ReactElement {
   // Changes are judged against the item as it was when the form opened.
   const [item] = useState(saved);
-  const [photos, setPhotos] = useState<PickedImage[]>([]);
   const { back, backTo } = useNav();
   const form = useSaveForm({
-    defaultValues: item ? itemValues(item) : NEW_ITEM,
+    defaultValues: {
+      ...(item ? itemValues(item) : NEW_ITEM),
+      photos: [] as PickedImage[],
+    },
     save: (values) =>
       item
         ? updateItem(item.id, changesTo(item, values))
         : createItem(toItem(values)),
-    onSaved: (after) => {
+    onSaved: (after, { photos }) => {
       attachPhotos({ ownerType: 'inventory', ownerId: after.id }, photos);
       if (item) noteChange({ before: item, after });
       else toast(`${after.name} added`, { tone: 'success' });
@@ -115,14 +112,11 @@ function ItemForm({ saved }: { saved?: InventoryItem }): ReactElement {
         />
         <PriceFields formerUnit={item?.unit} required={Boolean(item?.pack)} />
         <VendorField control={control} name="vendorId" />
-        {item ? (
-          <PhotoStrip
-            owner={{ ownerType: 'inventory', ownerId: item.id }}
-            editable
-          />
-        ) : (
-          <PhotoPicker value={photos} onChange={setPhotos} />
-        )}
+        <PhotosField
+          control={control}
+          name="photos"
+          saved={item && { ownerType: 'inventory', ownerId: item.id }}
+        />
         <Disclosure title="For recipes" initiallyOpen={hasMeasures}>
           <UnitSizesField />
           <DensityField />
