@@ -28,7 +28,7 @@ test('an empty business gets a costed menu by import alone', async ({
   open,
 }) => {
   const page = await open(cart.owner, 'imports');
-  await press(page, 'Import stock and prices');
+  await press(page, /^Stock and prices/);
   await expectAccessible(page);
   await chooseFile(page, await download(page, 'Get the template'));
   await press(page, 'Import 5 items');
@@ -72,7 +72,7 @@ test('an empty business gets a costed menu by import alone', async ({
   await page.goto('imports');
   await expectAccessible(page);
   const exported = await download(page, 'Export recipes');
-  await press(page, 'Import menu and recipes');
+  await press(page, /^Menu and recipes/);
   await chooseFile(page, exported);
   await expect(
     page.getByRole('button', { name: 'Already up to date' }),

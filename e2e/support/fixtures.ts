@@ -100,8 +100,8 @@ export async function expectAccessible(page: Page) {
   );
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(
-      ({ id, nodes }) => `${page.url()} ${id}: ${nodes[0].html.slice(0, 300)}`,
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${page.url()} ${id}: ${html.slice(0, 300)}`),
     );
   expect.soft(serious).toEqual([]);
 }

@@ -45,7 +45,7 @@ export function SearchBox({
           <IconButton
             icon={X}
             variant="quiet"
-            label="Clear search"
+            label={isEmpty ? '' : 'Clear search'}
             onPress={() => type('')}
             disabled={isEmpty}
           />

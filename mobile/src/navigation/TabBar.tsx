@@ -41,10 +41,7 @@ export function TabBar({
                 </Gradient>
               </View>
             ) : (
-              <View>
-                <Glyph size={24} color={ink} strokeWidth={chosen ? 2.4 : 2} />
-                <Badge count={count} style={styles.badge} />
-              </View>
+              <Glyph size={24} color={ink} strokeWidth={chosen ? 2.4 : 2} />
             )}
             <Text
               variant={chosen ? 'tag' : 'caption'}
@@ -54,6 +51,7 @@ export function TabBar({
             >
               {name}
             </Text>
+            <Badge count={count} style={styles.badge} />
           </Touchable>
         );
       })}
@@ -90,5 +88,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  badge: { position: 'absolute', top: -9, left: 13 },
+  badge: { position: 'absolute', top: 3, left: '50%' },
 });

@@ -38,13 +38,11 @@ export function Shortcuts({ counts }: { counts: TileCounts }): ReactElement {
                 onPress={() => open(...([route] as Destination))}
                 style={styles.tile}
               >
-                <View>
-                  <IconTile icon={icon} tone={tone} size={50} />
-                  {badge && <Badge {...badge} style={styles.badge} />}
-                </View>
+                <IconTile icon={icon} tone={tone} size={50} />
                 <Text variant="label" align="center">
                   {title}
                 </Text>
+                {badge && <Badge {...badge} style={styles.badge} />}
               </Card>
             </View>
           );
@@ -63,5 +61,10 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.xs,
   },
-  badge: { position: 'absolute', top: -space.sm, right: -space.sm },
+  badge: {
+    position: 'absolute',
+    top: space.sm,
+    left: '50%',
+    marginLeft: space.md,
+  },
 });

@@ -11,7 +11,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useNav } from '../../navigation/use-nav';
-import { EXPORTS, IMPORTS, importTitle } from './kinds';
+import { EXPORTS, IMPORTS } from './kinds';
 import { useDownload } from './use-download';
 
 function ExportRow({ kind }: { kind: ExportKind }): ReactElement {
@@ -54,7 +54,6 @@ export default function ImportsScreen(): ReactElement {
               subtitle={summary}
               icon={icon}
               tone={tone}
-              aria-label={importTitle(kind)}
               onPress={() => open('Import', { kind })}
             />
           );

@@ -21,7 +21,7 @@ import { colors, radius, sizes, space } from '../../theme';
 import { DaySheet, MONDAY_FIRST, type Weekday } from './DaySheet';
 
 const MARKS = ['06:00', '12:00', '18:00'];
-const DAY_WIDTH = 40;
+const DAY_WIDTH = 88;
 const ARROW_SIZE = 20;
 
 const percentOfDay = (minutes: number): `${number}%` =>
@@ -61,12 +61,11 @@ function DayRow({
   return (
     <Touchable
       aria-label={`${name}: ${hours.join(', ')}`}
-
       onPress={onPress}
       style={styles.day}
     >
       <Text variant="strong" style={styles.name}>
-        {name.slice(0, 3)}
+        {name}
       </Text>
       <Stack grow gap="xs">
         <View style={styles.track}>
