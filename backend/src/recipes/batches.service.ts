@@ -84,7 +84,7 @@ export class BatchesService {
 
   get(scope: Scope, id: string): Promise<Batch> {
     return one(
-      this.read(scope, (batch) => batch.id === id),
+      this.read(scope, (batch) => batch.id === id, [id]),
       'batch',
     );
   }
@@ -112,6 +112,7 @@ export class BatchesService {
     const pantry = await this.book.pantry(
       scope,
       inputs.flatMap(({ lines = [] }) => lines),
+      await readBatches(scope.tx),
     );
     const stored = byId(pantry.batches);
     const changed = [
@@ -153,11 +154,12 @@ export class BatchesService {
   private async read(
     scope: Scope,
     isWanted: (batch: Batch) => boolean,
+    ids?: readonly string[],
   ): Promise<Batch[]> {
-    const all = await readBatches(scope.tx);
-    const wanted = all.filter(isWanted);
+    const stored = await readBatches(scope.tx, ids);
+    const wanted = stored.filter(isWanted);
     const lines = wanted.flatMap((batch) => batch.lines);
-    const { coster } = await this.book.pantry(scope, lines, all);
+    const { coster } = await this.book.pantry(scope, lines, stored);
     nameSources(lines, coster);
     if (!scope.isOwner) return wanted;
     return wanted.map((batch) => {

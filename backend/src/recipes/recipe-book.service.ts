@@ -30,8 +30,11 @@ export interface StoredRecipes {
 
 export type StoredBook = StoredPantry & StoredRecipes & { pricing: Pricing };
 
-/** Up to here, asking for ingredients by id is quicker than reading them all. */
-const FEW_INGREDIENTS = 100;
+/** Up to here, asking for records by id is quicker than reading them all. */
+const FEW = 100;
+
+const ifFew = (ids: Set<string>): string[] | undefined =>
+  ids.size > FEW ? undefined : [...ids];
 
 export const linesOfDrinks = (drinks: readonly StoredDrink[]): NamedSource[] =>
   drinks.flatMap(({ sizes }) => sizes.flatMap(({ lines }) => lines));
@@ -54,17 +57,17 @@ export class RecipeBookService {
     return lock(tx, `recipes ${business.id}`);
   }
 
-  /** Every batch, and at least the ingredients that the sources come down to. */
+  /** At least the batches and ingredients that the sources come down to. */
   async pantry(
     scope: Scope,
     sources: readonly Source[],
     known?: Batch[],
   ): Promise<StoredPantry> {
-    const batches = known ?? (await readBatches(scope.tx));
-    const ids = [...itemIdsIn(sources, batches)];
+    const batchIds = new Set(sources.flatMap(({ batchId }) => batchId ?? []));
+    const batches = known ?? (await readBatches(scope.tx, ifFew(batchIds)));
     const ingredients = await this.inventory.ingredients(
       scope,
-      ids.length > FEW_INGREDIENTS ? undefined : ids,
+      ifFew(itemIdsIn(sources, batches)),
     );
     return {
       ingredients,
