@@ -12,6 +12,8 @@ const node = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest spares one core by default, which halves a two-core machine.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...node, displayName: 'core', rootDir: 'core' },

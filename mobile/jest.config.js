@@ -22,6 +22,7 @@ const project = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [project('ios'), project('android')],
 };
