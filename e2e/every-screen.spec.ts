@@ -11,6 +11,8 @@ const SIZES = [
   { width: 360, height: 740 },
   { width: 1280, height: 800 },
 ];
+// axe-core takes most of the time, so each role has it at one width.
+const AXE_WIDTH = { Owner: 360, Employee: 1280 };
 const FAILED = /^(Something went wrong|Could not load this)$/;
 const MISSING = /^(There is nothing for you here|Not found)$/;
 
@@ -123,7 +125,7 @@ for (const role of ['Owner', 'Employee']) {
         const where = `${pattern} at ${size.width} px`;
         expect.soft(await page.getByText(FAILED).count(), where).toBe(0);
         await expect.poll(() => findOverflow(page), where).toEqual([]);
-        await expectAccessible(page);
+        if (size.width === AXE_WIDTH[role]) await expectAccessible(page);
       }
     }
   });

@@ -1,6 +1,8 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+config.maxWorkers = availableParallelism();
 config.resolver.assetExts.push('woff2');
 
 // The same icons as plain SVG, which a browser draws at a fraction of the cost.
