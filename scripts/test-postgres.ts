@@ -1,9 +1,6 @@
 import { ScratchPostgres } from './support/postgres';
 import { main, runNode } from './support/run';
 
-// Slow, and the same on either database.
-const SKIPPED = 'embedded-database|geocoder|extraction';
-
 /** The API suite again, on TEST_DATABASE_URL or a throwaway PostgreSQL. */
 main(async () => {
   const TEST_DATABASE_URL =
@@ -14,7 +11,6 @@ main(async () => {
       '--experimental-vm-modules',
       require.resolve('jest/bin/jest'),
       ...process.argv.slice(2),
-      `--testPathIgnorePatterns=${SKIPPED}`,
       '--selectProjects',
       'backend',
     ],
