@@ -1,20 +1,23 @@
 import {
   costPercent,
+  figuresOf,
   formatMargin,
   servingName,
   type Coster,
 } from '@coffee-cart/core/costing';
 import { formatPercent } from '@coffee-cart/core/numbers';
 import { memo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMoney } from '../../../auth/account';
-import { layout } from '../../../components/layout';
+import { layout, onWeb } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import type { Tone } from '../../../theme';
+import { typography, type Tone } from '../../../theme';
 import { useCostsNow } from '../editor/LiveCosts';
 import type { Column } from '../editor/rows';
 import { STANDING_TONES } from '../standing';
-import { useLiveFigures } from './use-live-figures';
+import type { DrinkValues } from './drink-form';
+import { useLivePricing } from './use-live-pricing';
 
 const HEADINGS = ['Cost', 'Profit', 'Margin', 'Cost %'];
 
@@ -30,9 +33,12 @@ export function LiveFigures({
   columns: readonly Column[];
 }): ReactElement {
   const { money } = useMoney();
-  const { pricing, figuresFor } = useLiveFigures(useCostsNow(coster));
+  const pricing = useLivePricing();
+  const costsOf = useCostsNow(coster);
+  const sizes = useWatch<DrinkValues, 'sizes'>({ name: 'sizes' });
   const rows = columns.map(({ key, name }) => {
-    const figures = figuresFor(key);
+    const price = sizes.find((size) => size.key === key)?.price ?? '0';
+    const figures = figuresOf(costsOf(key).total, price, pricing);
     return (
       <SizeRow
         key={key}
@@ -51,10 +57,14 @@ export function LiveFigures({
     );
   });
   return (
-    <View>
+    <View style={styles.table}>
       <Headings hasSizes={columns.length > 1} />
       {rows.length > MOST_IN_VIEW ? (
-        <ScrollView tabIndex={0} style={styles.sizes}>
+        <ScrollView
+          tabIndex={0}
+          style={styles.sizes}
+          contentContainerStyle={styles.table}
+        >
           {rows}
         </ScrollView>
       ) : (
@@ -97,8 +107,9 @@ const SizeRow = memo(function SizeRow({
   tone,
 }: RowProps) {
   const values = [cost, profit, margin, share];
+  const variant = name ? 'strong' : 'subtitle';
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, sealed[variant]]}>
       {name !== '' && (
         <Text variant="label" numberOfLines={1} style={layout.fill}>
           {name}
@@ -109,8 +120,8 @@ const SizeRow = memo(function SizeRow({
           key={heading}
           role="group"
           aria-label={`${servingName(heading, name)}: ${values[index]}`}
-          style={layout.fill}
-          variant={name ? 'strong' : 'subtitle'}
+          style={styles.figure}
+          variant={variant}
           tone={heading === 'Margin' ? tone : undefined}
           align={name ? 'right' : 'center'}
           numeric
@@ -122,7 +133,21 @@ const SizeRow = memo(function SizeRow({
   );
 });
 
+// As a sealed block, a new figure lays out its row and not the whole form.
+const sealed = StyleSheet.create({
+  strong: onWeb({
+    contain: 'size layout',
+    height: typography.strong.lineHeight,
+  }),
+  subtitle: onWeb({
+    contain: 'size layout',
+    height: typography.subtitle.lineHeight,
+  }),
+});
+
 const styles = StyleSheet.create({
+  table: onWeb({ display: 'block' }),
+  figure: { flex: 1, ...onWeb({ minWidth: 'max-content' }) },
   sizes: { maxHeight: 21 * (MOST_IN_VIEW + 0.5) },
   row: { flexDirection: 'row', alignItems: 'center' },
 });

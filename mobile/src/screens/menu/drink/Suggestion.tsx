@@ -1,11 +1,11 @@
-import { suggestedPrice } from '@coffee-cart/core/costing';
+import { figuresOf, suggestedPrice } from '@coffee-cart/core/costing';
 import {
   formatQuantity,
   toDecimal,
   type Decimal,
 } from '@coffee-cart/core/numbers';
-import { memo, type ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useMoney } from '../../../auth/account';
 import { Button } from '../../../components/Button';
 import { layout } from '../../../components/layout';
@@ -14,7 +14,7 @@ import { Text } from '../../../components/Text';
 import { useLiveCosts } from '../editor/LiveCosts';
 import { needsPrice } from '../standing';
 import type { DrinkValues } from './drink-form';
-import { useLiveFigures } from './use-live-figures';
+import { useLivePricing } from './use-live-pricing';
 
 /** The price that would meet the target, under a size that misses it. */
 export function Suggestion({
@@ -24,8 +24,14 @@ export function Suggestion({
   sizeKey: string;
   index: number;
 }): ReactElement | null {
-  const { pricing, figuresFor } = useLiveFigures(useLiveCosts());
-  const { cost, standing } = figuresFor(sizeKey);
+  const pricing = useLivePricing();
+  const typed = useDeferredValue(
+    useWatch<DrinkValues, `sizes.${number}.price`>({
+      name: `sizes.${index}.price`,
+    }),
+  );
+  const { total } = useLiveCosts()(sizeKey);
+  const { cost, standing } = figuresOf(total, typed ?? '0', pricing);
   const price = needsPrice(standing) && suggestedPrice(cost, pricing);
   if (!price) return null;
   return (

@@ -29,7 +29,6 @@ const Costs = createContext<CostsOf>(() => NOTHING_YET);
 
 interface Props {
   coster: Coster;
-
   children: ReactNode;
 }
 

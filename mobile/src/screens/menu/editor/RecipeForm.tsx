@@ -18,7 +18,6 @@ export function RecipeForm<Values extends RowsValues>({
   conflict,
   title,
   book,
-
   figures,
   children,
 }: Props<Values>): ReactElement {
