@@ -33,18 +33,21 @@ export function orNull<Column extends PgColumn>(
 const dialect = new PgDialect(DRIZZLE_OPTIONS);
 const selects = new WeakMap<Fields, SQL>();
 
-/** Written out once for each set of fields: it is most of building a query. */
+/** For a part that many queries share, so that Drizzle builds it only once. */
+export function writtenOut(part: SQL): SQL {
+  const { sql: text, params } = dialect.sqlToQuery(part);
+  return params.length > 0 ? part : sql.raw(text);
+}
+
 function select(fields: Fields): SQL {
   const known = selects.get(fields);
   if (known) return known;
   const list = Object.entries(fields).map(
     ([key, field]) => sql`${spelled(field)} as ${sql.identifier(key)}`,
   );
-  const built = sql`select ${sql.join(list, sql`, `)}`;
-  const { sql: text, params } = dialect.sqlToQuery(built);
-  if (params.length > 0) return built;
-  selects.set(fields, sql.raw(text));
-  return sql.raw(text);
+  const built = writtenOut(sql`select ${sql.join(list, sql`, `)}`);
+  selects.set(fields, built);
+  return built;
 }
 
 /** Some of the current row's fields, as one object. */

@@ -15,6 +15,14 @@ const CONNECT_TIMEOUT_MS = 10_000;
 const on = (client: Pool | PoolClient): Db =>
   drizzle(client, DRIZZLE_OPTIONS) as unknown as Db;
 
+const ignore = (): void => {};
+
+/** What the client sends before the next tick leaves in one packet. */
+function sendTogether({ connection: { stream } }: PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 export class PostgresDatabase extends Database {
   readonly system: Db;
   readonly systemReads: Db;
@@ -29,10 +37,10 @@ export class PostgresDatabase extends Database {
     const pool = new Pool({
       connectionString: url,
       max: CONNECTIONS,
+      pipeline: true,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     });
     // A lost connection fails its own query; unheard, it ends the process.
-    const ignore = (): void => {};
     pool.on('error', ignore);
     pool.on('connect', (client) => client.on('error', ignore));
     try {
@@ -55,8 +63,12 @@ export class PostgresDatabase extends Database {
     const client = await this.pool.connect();
     let broken = false;
     try {
-      await client.query(`begin ${BEGIN[mode]}; ${setUp}`);
-      const result = await work(this.handleOf(client));
+      sendTogether(client);
+      const begun = client.query(`begin ${BEGIN[mode]}; ${setUp}`);
+      // A read saves a round trip by checking its `begin` only before it answers.
+      if (mode === 'read') begun.catch(ignore);
+      else await begun;
+      const result = await work(this.handleOf(client)).finally(() => begun);
       await client.query('commit');
       return result;
     } catch (error) {

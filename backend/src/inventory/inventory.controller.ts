@@ -9,16 +9,16 @@ import {
   Controller,
   Delete,
   Get,
-  Header,
   HttpCode,
   Patch,
   Post,
   Query,
+  Res,
 } from '@nestjs/common';
+import type { Response } from 'express';
 import { For } from '../common/access';
 import { As, Caller } from '../common/caller';
 import { IdParam, PageQuery } from '../common/dto';
-import type { JsonText } from '../database/json';
 import { onePage } from '../database/paging';
 import {
   AddItemPriceDto,
@@ -40,13 +40,17 @@ export class InventoryController {
   ) {}
 
   @Get()
-  @Header('Content-Type', 'application/json')
   @For('staff', 'List the items')
-  list(
+  async list(
     @As() caller: Caller,
     @Query() query: PageQuery,
-  ): Promise<JsonText<Page<InventoryItem>>> {
-    return caller.read((scope) => this.inventory.list(scope, query));
+    @Res() response: Response,
+  ): Promise<void> {
+    const page = await caller.read((scope) =>
+      this.inventory.list(scope, query),
+    );
+    // Express's `send` would first copy the text into a buffer.
+    response.type('json').end(page);
   }
 
   @Get(':id')

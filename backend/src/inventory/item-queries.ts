@@ -15,6 +15,7 @@ import {
   readJson,
   readJsonText,
   readRows,
+  writtenOut,
   type JsonText,
 } from '../database/json';
 import { alphabetically } from '../database/paging';
@@ -62,16 +63,17 @@ const COSTED_ITEM = {
 
 const WITH_LEVELS = sql`join ${levels} on ${levels.inventoryItemId} = ${id}`;
 const WITH_COSTS = sql`join ${costs} on ${costs.inventoryItemId} = ${id}`;
+const ITEMS = writtenOut(sql`${items} ${WITH_LEVELS} ${cover.join}`);
+const COSTED_ITEMS = writtenOut(sql`${ITEMS} ${WITH_COSTS}`);
 
 export const withIds = (ids: readonly string[]): SQL =>
   sql`where ${among(id, ids)}`;
 
 /** The fields that the caller may see, and the tables that hold them. */
 function itemsFor({ isOwner }: Scope, clauses: SQL): [typeof ITEM, SQL] {
-  const from = sql`${items} ${WITH_LEVELS} ${cover.join}`;
   return isOwner
-    ? [COSTED_ITEM, sql`${from} ${WITH_COSTS} ${clauses}`]
-    : [ITEM, sql`${from} ${clauses}`];
+    ? [COSTED_ITEM, sql`${COSTED_ITEMS} ${clauses}`]
+    : [ITEM, sql`${ITEMS} ${clauses}`];
 }
 
 export function readItems(
