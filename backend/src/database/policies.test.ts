@@ -119,3 +119,13 @@ it("gives another business's owner nothing but their own first rows", async () =
     }
   }
 });
+
+it('gives no rows to a read that could not take on its role', async () => {
+  await expect(
+    server.database.transaction(
+      'read',
+      (tx) => rowsOf(tx, sql`select * from businesses`),
+      'set local role no_such_role',
+    ),
+  ).rejects.toThrow('no_such_role');
+});
