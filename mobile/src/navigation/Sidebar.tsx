@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.onPrimaryVeil,
     // Links fade into it, which shows that there are more below.
-    boxShadow: `0 -20px 24px ${colors.navy}`,
+    boxShadow: `0 -20px 24px ${colors.primary}`,
   },
   link: {
     minHeight: sizes.target,

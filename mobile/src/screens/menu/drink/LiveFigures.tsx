@@ -12,7 +12,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMoney } from '../../../auth/account';
 import { layout, onWeb } from '../../../components/layout';
 import { Text } from '../../../components/Text';
-import { typography, type Tone } from '../../../theme';
+import { space, typography, type Tone } from '../../../theme';
 import { useCostsNow } from '../editor/LiveCosts';
 import type { Column } from '../editor/rows';
 import { STANDING_TONES } from '../standing';
@@ -149,5 +149,5 @@ const styles = StyleSheet.create({
   table: onWeb({ display: 'block' }),
   figure: { flex: 1, ...onWeb({ minWidth: 'max-content' }) },
   sizes: { maxHeight: 21 * (MOST_IN_VIEW + 0.5) },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });
