@@ -6,6 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { RevealField } from './reveal-field';
+import { useShownField } from './shown-fields';
 
 export interface Binding<Form extends FieldValues, Value> {
   control: Control<Form>;
@@ -65,6 +66,7 @@ export function useField<Form extends FieldValues, Value, Rest>(
       },
     },
   });
+  useShownField(control, name);
   const reveal = use(RevealField);
   const { error } = fieldState;
   useEffect(() => {

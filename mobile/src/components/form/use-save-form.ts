@@ -8,6 +8,7 @@ import {
 } from 'react-hook-form';
 import { ApiError, messageOf } from '../../api/errors';
 import { refreshQueries } from '../../api/query-client';
+import { isFieldShown } from './shown-fields';
 
 interface Options<Values extends FieldValues, Result> {
   /** Every field needs one: null or `''`, never undefined. */
@@ -85,7 +86,7 @@ export function useSaveForm<Values extends FieldValues, Result = unknown>({
       error instanceof ApiError ? error.fields : {},
     );
     const unplaced = fields.filter(([path, message]) => {
-      if (!form.control._names.mount.has(path)) return true;
+      if (!isFieldShown(form.control, path)) return true;
       form.setError(
         path as FieldPath<Values>,
         { message },

@@ -210,6 +210,17 @@ describe('staffing', () => {
     );
   });
 
+  test('a refusal that no field can show stands under the form', async () => {
+    await edit(null, {
+      'PATCH /events/market': refusal(400, 'invalid', 'Invalid.', {
+        fields: { memberIds: 'Too many people.' },
+      }),
+    });
+    await press(/Eli/, 'checkbox');
+    await press('Save');
+    expect(await screen.findByText('Too many people.')).toBeOnTheScreen();
+  });
+
   test('someone whom another owner assigned meanwhile stays', async () => {
     const app = await edit(null);
     await press(/Eli/, 'checkbox');
