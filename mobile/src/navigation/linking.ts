@@ -5,7 +5,7 @@ import type {
   ParamListBase,
 } from '@react-navigation/native';
 import { takeDestination } from '../auth/sign-in-link';
-import { screensFor } from './registry';
+import { pathsClosedTo, screensFor } from './registry';
 import { isTab, TABS } from './routes';
 
 const SCHEME = 'coffeecart://';
@@ -19,18 +19,22 @@ export function linkingFor(role: Role): LinkingOptions<RootParams> {
         .filter(({ name }) => isTab(name) === tabs)
         .map(({ name, path }) => [name, path]),
     );
+  const stack = {
+    ...pathsOf(false),
+    // Or an employee's `equipment/costs` would be taken for a machine's id.
+    NotFound: { path: '*', alias: pathsClosedTo(role) },
+  };
   return {
     prefixes: [SCHEME],
     getInitialURL: () => {
       const path = takeDestination();
       return path && SCHEME + path;
     },
-
     config: {
       path: 'app',
       // Home sits under any linked screen, so Back always has somewhere to go.
       initialRouteName: TABS,
-      screens: { [TABS]: { screens: pathsOf(true) }, ...pathsOf(false) },
+      screens: { [TABS]: { screens: pathsOf(true) }, ...stack },
     },
   };
 }

@@ -28,6 +28,12 @@ export function screensFor(role: Role): RegisteredScreen[] {
   return SCREENS.filter(({ audience }) => admits(audience, role));
 }
 
+export function pathsClosedTo(role: Role): string[] {
+  return SCREENS.filter(({ audience }) => !admits(audience, role)).map(
+    ({ path }) => path,
+  );
+}
+
 export function tilesFor(role: Role): Tile[] {
   const open = new Set(screensFor(role).map(({ name }) => name));
   return AREAS.flatMap(({ tile }) =>

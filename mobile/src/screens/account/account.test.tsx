@@ -86,11 +86,14 @@ describe('the business profile', () => {
     expect(await screen.findByText('Offline')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
+});
 
-  test('has no address for an employee', async () => {
-    await renderApp('settings/business', { as: 'employee' });
+test.each(['settings/business', 'equipment/costs', 'events/edit', 'team/eli'])(
+  'an employee finds nothing at %s',
+  async (path) => {
+    await renderApp(path, { as: 'employee' });
     expect(
       await screen.findByText('There is nothing for you here'),
     ).toBeOnTheScreen();
-  });
-});
+  },
+);
