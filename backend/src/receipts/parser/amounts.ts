@@ -40,9 +40,10 @@ const DIGIT_LOOKALIKES: Record<string, string> = {
   B: '8',
 };
 
-/** Mends the usual misreadings of a price: `$O.5O`, `l2.00`, `4..29`. */
+/** Mends the usual misreadings of a price: `$O.5O`, `l2.00`, `4..29`, `0.971b`. */
 export function mendFigures(text: string): string {
   return text
+    .replace(/(?<=\.\d\d+ ?|\/ ?)[1I]b\b/g, 'lb')
     .replace(/(?<=\d)(?:\.[.,]|,\.)(?=\d)/g, '.')
     .replace(
       /(?<![A-Za-z])[\dOolI]+[.,][\dOoDQUClIiB]{2}(?![A-Z]{2}|[a-z\d])/g,
@@ -86,6 +87,14 @@ export function findFadedAmount(text: string): Amount | undefined {
     start: match.index,
     end: text.length,
   };
+}
+
+export const hasSymbol = (text: string, { start, end }: Amount): boolean =>
+  /[$£€]/.test(text.slice(start, end));
+
+/** What `89.50` is if its first digit is a misread currency symbol. */
+export function withoutFirstDigit(cents: Cents): Cents[] {
+  return cents >= 1000 ? [Number(String(cents).slice(1))] : [];
 }
 
 export function moneyStyleOf(texts: string[]): MoneyStyle {

@@ -23,10 +23,24 @@ const MOST_SUMS = 1500;
 
 const DOUBT = { slight: 0.3, some: 1, much: 2, grave: 3.2 };
 
+/** A till may sum the goods by kind, such as food and drink, in this many rows. */
+const MOST_KINDS = 4;
+
+/** How many rows from `index` on only say again what the goods above come to. */
+function restatingRows(entries: Entry[], index: number, sum: Cents): number {
+  let rest = sum;
+  return (
+    entries.slice(index, index + MOST_KINDS).findIndex(({ label, amount }) => {
+      rest -= label === 'item' && amount ? amount.cents : Infinity;
+      return rest === 0;
+    }) + 1
+  );
+}
+
 function choicesFor(
   entries: Entry[],
   index: number,
-  sumSoFar: Cents,
+  restates: boolean,
 ): Choice[] {
   const entry = entries[index];
   const keepOrDrop = (cents: Cents, keep: number, drop: number): Choice[] => [
@@ -66,7 +80,7 @@ function choicesFor(
     return [...keepOrDrop(cents, DOUBT.slight * 2, 0), ...rivals];
 
   const repeats =
-    cents === sumSoFar ||
+    restates ||
     (!hasName(entry.text) && cents === above?.amount?.cents) ||
     (below?.label === 'subtotal' && cents === below.amount?.cents);
   return [
@@ -87,10 +101,13 @@ export function* sumsAbove(
   entries: Entry[],
 ): Generator<[number, Map<Cents, Selection>]> {
   let sums = new Map<Cents, Selection>([[0, { doubt: 0, cents: 0 }]]);
+  let restatedUntil = 0;
   for (let index = 0; index < entries.length; index++) {
     yield [index, sums];
     const [plainSum = 0] = sums.keys();
-    const choices = choicesFor(entries, index, plainSum);
+    if (index >= restatedUntil)
+      restatedUntil = index + restatingRows(entries, index, plainSum);
+    const choices = choicesFor(entries, index, index < restatedUntil);
     const next = new Map<Cents, Selection>();
     for (const [sum, earlier] of sums) {
       for (const { cents, doubt: added } of choices) {

@@ -37,8 +37,9 @@ const NAME_SECOND = new RegExp(
   'gi',
 );
 
+/** These words speak of the dates after them, up to one that is named the purchase's. */
 const NOT_THE_PURCHASE =
-  /expir|valid|until|return|before|\bdue\b|\bends?\b|thru/i;
+  /(expir|valid|until|return|before|\bdue|\bends?\b|thru).*?((invoice|order) ?date|$)/gi;
 const AMERICAN =
   /\b[A-Z]{2},? {0,2}\d{5}\b|\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}-\d{3}-\d{4}\b/;
 const ELSEWHERE = /\b(vat|gst|mwst|tva|iva|btw|eur|gbp|rm)(?![a-z])/i;
@@ -58,13 +59,15 @@ function dateOf(
 const monthNumber = (name = ''): number =>
   MONTHS.indexOf(name.toLowerCase()) + 1;
 
-/** Parts a date from the figures before it, and mends a slash read as 7 or 1. */
+/** Parts a date from the figures before it, and mends `0ct` and a slash read as 7 or 1. */
 const mendDates = (text: string): string =>
-  text.replace(/(\d\d)[/71](\d\d\/20\d\d)/g, (date, first, rest, at) =>
-    date[2] === '/' || !/\d/.test(text[at - 1] ?? '')
-      ? ` ${first}/${rest}`
-      : date,
-  );
+  text
+    .replace(/0(?=ct\W?20\d\d\b)/gi, 'O')
+    .replace(/(\d\d)[/71](\d\d\/20\d\d)/g, (date, first, rest, at) =>
+      date[2] === '/' || !/\d/.test(text[at - 1] ?? '')
+        ? ` ${first}/${rest}`
+        : date,
+    );
 
 /** Each date in the text, as its possible readings with the likeliest first. */
 function datesIn(text: string, monthFirst: boolean): CalendarDate[][] {
@@ -97,10 +100,7 @@ export function findDate(
   const monthFirst =
     AMERICAN.test(page) || (hints.monthFirst && !ELSEWHERE.test(page));
   const dates = texts
-    .filter(
-      (text) =>
-        !NOT_THE_PURCHASE.test(text) || /(invoice|order) date/i.test(text),
-    )
+    .map((text) => text.replace(NOT_THE_PURCHASE, ''))
     .flatMap((text) => datesIn(mendDates(text), monthFirst))
     .flatMap(
       (readings) =>

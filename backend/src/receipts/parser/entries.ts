@@ -1,12 +1,15 @@
 import {
   findAmounts,
   findFadedAmount,
+  hasSymbol,
   mendFigures,
   moneyStyleOf,
+  withoutFirstDigit,
   type Amount,
   type Cents,
   type MoneyStyle,
 } from './amounts';
+import { inferLabels } from './inferred-labels';
 import { isSummary, labelOf, type Label } from './labels';
 import { hasName } from './names';
 import { findProduct } from './quantities';
@@ -90,9 +93,11 @@ function readEntry(row: Row, style: MoneyStyle, reachesColumn: boolean): Entry {
   if (amount) rivals.delete(amount.cents);
   const words = text.slice(0, amount?.start);
   const label = labelOf(words);
-  // A charge with a quantity and a rate is listed among the goods.
+  // With a quantity and a price, it is among the goods whatever else it says.
   const isListed =
-    label === 'fee' && amount && findProduct(words, amount.cents);
+    (label === 'fee' || label === 'tax') &&
+    amount &&
+    findProduct(words.replace(/[\d.,]+ ?%/g, ''), amount.cents);
   return {
     text,
     label: isListed ? 'item' : label,
@@ -103,20 +108,19 @@ function readEntry(row: Row, style: MoneyStyle, reachesColumn: boolean): Entry {
   };
 }
 
-/** Where no known word marks a total, it is the row that repeats the sum of those above. */
-function withUnnamedTotal(entries: Entry[]): Entry[] {
-  const isTotal = ({ label, amount }: Entry) =>
-    amount && (label === 'total' || label === 'subtotal');
-  if (entries.some(isTotal)) return entries;
+/** Among prices with a currency symbol, one without may have it as a digit. */
+function withSymbolDoubts(entries: Entry[]): Entry[] {
+  const isMarked = ({ text, amount }: Entry): boolean =>
+    amount !== undefined && hasSymbol(text, amount);
   const priced = entries.filter(({ inColumn }) => inColumn);
-  let sum = 0;
-  const total = priced.find(({ amount }, above) => {
-    if (above > 1 && amount?.cents === sum) return true;
-    sum += amount?.cents ?? 0;
-    return false;
-  });
+  if (priced.filter(isMarked).length < priced.length / 3) return entries;
   return entries.map((entry) =>
-    entry === total ? { ...entry, label: 'total' } : entry,
+    entry.amount && !isMarked(entry)
+      ? {
+          ...entry,
+          rivals: [...entry.rivals, ...withoutFirstDigit(entry.amount.cents)],
+        }
+      : entry,
   );
 }
 
@@ -147,20 +151,5 @@ export function readEntries(rows: Row[]): Entry[] {
       readEntry(part, style, reachesColumn(row)),
     ),
   );
-  // A large total is often printed under its label, not beside it.
-  const relabelled = entries.map((entry, index) => {
-    const above = entries[index - 1];
-    const alone =
-      entry.amount &&
-      !/[a-z]{4}|\d/i.test(entry.text.slice(0, entry.amount.start));
-    const labelled =
-      above &&
-      !above.amount &&
-      isSummary(above.label) &&
-      above.text.length < 24;
-    return alone && labelled && entry.label === 'item'
-      ? { ...entry, label: above.label }
-      : entry;
-  });
-  return withUnnamedTotal(relabelled);
+  return inferLabels(withSymbolDoubts(entries));
 }

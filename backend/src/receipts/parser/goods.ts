@@ -2,7 +2,7 @@ import type { Cents } from './amounts';
 import type { Entry } from './entries';
 import { isHeading, isSummary } from './labels';
 import { describe, hasName, runsOn } from './names';
-import { findCount, findProduct, type Quantity } from './quantities';
+import { findCount, findEach, findProduct, type Quantity } from './quantities';
 
 export interface Good {
   description: string;
@@ -76,16 +76,18 @@ export function describeGoods(
       (row): row is Entry =>
         row !== undefined && !used.has(row) && !hasName(row.text),
     );
-    const detail = details.find((row) => findProduct(row.text, total));
+    const priced = (text = ''): Quantity | undefined =>
+      findProduct(text, total) ?? findEach(text, total);
+    const detail = details.find((row) => priced(row.text));
     if (detail) used.add(detail);
     const beside =
-      findProduct(detail?.text ?? '', total) ??
+      priced(detail?.text) ??
       (nameRow
-        ? (findProduct(own, total) ?? findCount(own))
+        ? (priced(own) ?? findCount(own, total))
         : splitAround(above, below, total));
     const inName = beside
       ? undefined
-      : (findProduct(name, total) ?? findCount(name));
+      : (priced(name) ?? findCount(name, total));
     const { qty = 1, unitPrice } = (total > 0 && (beside ?? inName)) || {};
 
     // A long name wraps onto the row above its figures, or the one below.

@@ -14,7 +14,7 @@ export type Label =
 
 const LOOKALIKES: Record<string, string> = {
   a: 'a4eo',
-  b: 'b8h',
+  b: 'b8ho',
   e: 'ec',
   i: 'il1',
   l: 'l1i|!t',
@@ -28,8 +28,12 @@ const LOOKALIKES: Record<string, string> = {
 const blurred = (word: string): string =>
   [...word].map((letter) => `[${LOOKALIKES[letter] ?? letter}]`).join(' ?');
 
-const TOTAL = `(?:${blurred('total')}|\\btota\\b|\\botal\\b|\\bttl\\b|\\btl\\b|\\btot\\b)`;
-const TAX = String.raw`(?:\b(?:sales?|state|local|food)? ?t ?a\.? ?x(?:es|i|l)?|\b[ghpqs]st|(?:\b|(?<=total))vat|\b[ti]va|\bbtw|\bmwst|\bust|\bmoms|\bppn|\bpb1|\btps|\btvq)(?![a-z])`;
+// Blurred and in mid-word, it would be found in "pistachio latte".
+const TOTAL = String.raw`(?:t[o0]ta[l1]|\b${blurred('total')}|${blurred('total')}\b|\b(?:tota?|otal|tt?l)\b)`;
+const TAX = String.raw`(?:\b(?:sales?|state|local|food)? ?t ?a\.? ?x(?:es|i|l)?|\b[ghpqs]st|(?:\b|(?<=total))vat|\b[ti]va|\bbtw|\bmwst|\bust|\bmoms|\bppn|\bpb1|\btps|\btvq)(?:total|amo?u?n?t)?(?![a-z])`;
+/** An invoice's tax column says this of goods. */
+const UNTAXED =
+  /\b(no|non|zero)\W?(vat|gst|tax\w*)|\b(vat|gst|tax)\W?(free|exempt)/g;
 
 const words = (...patterns: string[]): RegExp => new RegExp(patterns.join('|'));
 
@@ -67,7 +71,7 @@ const LABELS: [Label, RegExp][] = [
   [
     'rounding',
     words(
-      String.raw`\bround ?ing|\brnd|\bround\b.*(adj|off)|\badj(ustment)?\b`,
+      String.raw`\bround ?ing|\brnd(?!s)|\bround\b.*(adj|off)|\badj(ustment)?\b`,
     ),
   ],
   ['tax', words(TAX)],
@@ -82,7 +86,7 @@ const LABELS: [Label, RegExp][] = [
     'total',
     words(
       TOTAL,
-      String.raw`(amount|amt|bal(ance)?) ?(due|payable)|\bto ?pay\b|^\W*(${blurred('balance')}|bal|due|nett?)\W*$`,
+      String.raw`(amount|a[mn]t|bal(ance)?) ?(due|payable)|\bto ?pay\b|^\W*(${blurred('balance')}|bal|due|nett?)\W*$`,
       String.raw`\bsumme\b|gesamt|(rechnungs|end|zahl)betrag|zu ?zahlen|totaal|te ?betalen|a ?payer|jumlah`,
     ),
   ],
@@ -96,7 +100,7 @@ const LABELS: [Label, RegExp][] = [
     'tender',
     words(
       String.raw`\b(cash|visa|amex|discover|maestro|debit|eftpos|interac|payment|contactless|tunai|esp.ces|efectivo)\b`,
-      String.raw`master ?car|\bm ?card|american ?express|credit ?card|gegeben|kartenzahlung|^\W*(credit|card|bar|ec.?karte)\W*$`,
+      String.raw`master ?car|\bm ?card|american ?express|credit ?card|\bgeg(eben|\.)|kartenzahlung|^\W*(credit|card|bar|ec.?karte)\W*$`,
     ),
   ],
   [
@@ -108,7 +112,11 @@ const LABELS: [Label, RegExp][] = [
 ];
 
 export function labelOf(text: string): Label {
-  const plain = text.toLowerCase().replace(/\s+/g, ' ').trim();
+  const plain = text
+    .toLowerCase()
+    .replace(UNTAXED, '')
+    .replace(/\s+/g, ' ')
+    .trim();
   return LABELS.find(([, pattern]) => pattern.test(plain))?.[0] ?? 'item';
 }
 

@@ -2,8 +2,10 @@ import type { Quantity } from './quantities';
 
 /** Words that go with figures and name nothing. */
 const MEASURE_WORDS =
-  /\b(each|[1l]itres?|liters?|per|for|net|qty|quantity|price|pcs?|lbs?|stk|eur|usd|gbp|sale|units?|tare|ctn|case|pkt|nos)\b/gi;
-const CODE_ROW = /^(item|sku|upc|ean|art\w*)\W*(no|nr)?\W*[#:]/i;
+  /\b(each|[1l]itres?|liters?|per|for|net|qty|quantity|price|pcs?|lbs?|stk|eur|usd|gbp|sale|units?|tare|ctn|case|pkt|nos)x?\b/gi;
+/** A code or a captioned figure: `Item #: 544CHAI`, `Case size: 6`. */
+const CODE_ROW =
+  /^(item|sku|upc|ean|art\w*)\W*(no|nr)?\W*[#:]|^[a-z ]+: *\d+$/i;
 
 export function hasName(text: string): boolean {
   return (
@@ -17,7 +19,8 @@ export const runsOn = (text: string): boolean =>
 
 /** A column that is no part of the name: figures, a code, a unit, a tax mark, a caption. */
 const OTHER_COLUMN =
-  /^([\d\s.,%@$£€x×*/()-]*|[A-Za-z]{1,2}|[A-Z]{1,4}-?\d{3,}[A-Z]?|[Qq]ty\W*|[Zz]ero|[Ee]xempt|[A-Za-z ]+:)$/;
+  /^([\d\s.,%@$£€x×*/()-]*|[A-Za-z]{1,2}|[A-Z]{1,4}-?\d{3,}[A-Z]?|[Qq]ty\W*|[A-Za-z ]+:)$/;
+const TAX_COLUMN = /^(non?|zero|vat|gst|tax|free|exempt|[\d.% -])+$/i;
 
 function withoutFigures(text: string, quantity: Quantity | undefined): string {
   return (quantity?.printed ?? []).reduce(
@@ -54,7 +57,8 @@ export function describe(text: string, quantity?: Quantity): string {
       '  ',
     )
     .split(/ {2,}/)
-    .filter((column) => !OTHER_COLUMN.test(column.trim()))
+    .map((column) => column.trim())
+    .filter((column) => !OTHER_COLUMN.test(column) && !TAX_COLUMN.test(column))
     .join(' ')
     .replace(
       /\([\s@$£€]*\)|(?<!\S)(?:[@$£€]+|\/ ?(?:lb|kg|ea))(?!\S)|\s[x×]\s*$/gi,

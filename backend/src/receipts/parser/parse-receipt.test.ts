@@ -245,6 +245,82 @@ TOTAL                18.50`),
     ).toEqual(['4', '2.5', '12']);
   });
 
+  test('a name that blurs into "total" stays goods, with no sum to prove it', () => {
+    expect(
+      lineTotals(`
+SCONE               3.00
+PISTACHIO LATTE     3.00
+MUFFIN              4.
+TOTAL              10.25`),
+    ).toEqual(['3', '3']);
+  });
+
+  test('sums by kind are not goods', () => {
+    expect(
+      lineTotals(`
+SOUP          9.00
+CIDER         6.50
+SALAD        11.00
+Food         20.00
+Drink         6.50
+Tax           2.12
+Total        28.62`),
+    ).toEqual(['9', '6.5', '11']);
+  });
+
+  test('a currency symbol read as a digit', () => {
+    expect(
+      lineTotals(`
+MILK        $4.29
+SUGAR       83.10
+LIDS        $9.00
+TOTAL      $16.39`),
+    ).toEqual(['4.29', '3.1', '9']);
+  });
+
+  test.each([
+    ['MDSE ST', 'TAX1', 'CASH'],
+    ['SUBTOTAL', 'Tea', 'TOTAL'],
+  ])('%s, %s and %s are the subtotal, the tax and the total', (...names) => {
+    const [subtotal, tax, total] = names.map((name) => name.padEnd(11));
+    expect(
+      read(`
+MILK        4.29
+SUGAR       3.10
+LIDS        9.00
+${subtotal}16.39
+${tax} 1.31
+${total}17.70`),
+    ).toMatchObject({
+      subtotal: '16.39',
+      tax: '1.31',
+      total: '17.7',
+      lines: { length: 3 },
+    });
+  });
+
+  test.each([
+    ['42.68', '4 × 2.68'],
+    ['2.68 each', '4 × 2.68'],
+    ['4 Stkx 2,68', '4 × 2.68'],
+    ['1.341b@8.00/1b', '1.34 × 8'],
+    ['2.69 each', '1 × 10.72'],
+  ])('"%s" under 10.72 is %s', (detail, product) => {
+    expect(
+      read(`
+GREEN TEA                 10.72
+  ${detail}
+TOTAL                     10.72`).lines,
+    ).toEqual([`GREEN TEA | ${product} = 10.72`]);
+  });
+
+  test("a pack's size is not a count", () => {
+    expect(
+      read('CUPS X50       3.79\nLIDS X12       6.00\nTOTAL          9.79')
+        .lines,
+    ).toEqual(['CUPS X50 | 1 × 3.79 = 3.79', 'LIDS | 12 × 0.5 = 6']);
+  });
+
   test('a running subtotal does not end the list', () => {
     expect(
       lineTotals(`
@@ -348,6 +424,10 @@ test.each([
   ['DATE 04722/2026', true, '2026-04-22'],
   ['4-Feb-2026', true, '2026-02-04'],
   ['Offer valid until 06/01/2026', true, null],
+  ['03/04/2026 09:10 EXPIRES 06/01/26', true, '2026-03-04'],
+  ['Due 06/01/2026  Invoice date 05/02/2026', true, '2026-05-02'],
+  ['070ct2025', true, '2025-10-07'],
+  ['EARL GREY 20CT  10.79', true, null],
   ['02/30/2026', true, null],
 ])('the date in "%s" (month first: %s) is %s', (print, monthFirst, date) => {
   expect(read(print, { ...HINTS, monthFirst }).date).toBe(date);
@@ -392,6 +472,27 @@ ORDERED  U/M  ITEM      DESCRIPTION        PRICE  EXTENDED
       lines: [
         'Hot cups | 5000 × 0.042 = 210',
         'S-1 Delivery charge | 1 × 7.5 = 7.5',
+      ],
+    });
+  });
+
+  test('goods stay goods whatever their tax column says', () => {
+    expect(
+      read(`
+Description     Quantity   Price        Tax     Amount
+House blend         5.00   15.58     No VAT      77.90
+Lids                3.00    9.98    VAT 20%      29.94
+Oat milk                           GST free      12.00
+                                   Subtotal     119.84
+                                   TAXTOTAL       5.99
+                                      Total     125.83`),
+    ).toMatchObject({
+      tax: '5.99',
+      total: '125.83',
+      lines: [
+        'House blend | 5 × 15.58 = 77.9',
+        'Lids | 3 × 9.98 = 29.94',
+        'Oat milk | 1 × 12 = 12',
       ],
     });
   });

@@ -57,6 +57,7 @@ function* interpret(
         (index) => entries[index]?.amount?.start === 0,
       );
       const proof = expected.get(sum) ?? 0;
+      const missesSubtotal = (totals.subtotal ?? sum) !== sum;
       yield {
         goods: describeGoods(entries.slice(0, end), chosen),
         totals,
@@ -67,7 +68,8 @@ function* interpret(
           totals.support / 2 -
           passed * 0.4 +
           (chosen.size > 0 ? 2 : 0) -
-          (stranded ? 1 : 0) +
+          (stranded ? 1 : 0) -
+          (missesSubtotal ? 0.5 : 0) +
           (proof > 0 ? Math.log2(1 + chosen.size) : 0),
       };
     }

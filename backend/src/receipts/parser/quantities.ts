@@ -32,18 +32,18 @@ function multiplies(qty: number, unitPrice: number, total: Cents): boolean {
   );
 }
 
-/** An `@` misread as a digit welds `2@4.29` into `204.29`, or `2 @4.29` into `2 84.29`. */
-function unweld(text: string): string {
-  return text.replace(
-    /(?<![\d.,])([1-9]\d?) ?[0869] ?(\d+[.,]\d\d)/,
-    '$1 @ $2',
-  );
+/** A misread or missed `@` welds `2 @ 4.29` into `204.29`, `2 84.29` or `24.29`. */
+function unwelded(text: string): string[] {
+  return [
+    text.replace(/(?<![\d.,])([1-9]\d?) ?[0869] ?(\d+[.,]\d\d)/, '$1 @ $2'),
+    text.replace(/^([2-9])(\d+[.,]\d\d)$/, '$1 @ $2'),
+  ];
 }
 
 /** Two figures in `text` whose product is `total`, however they are laid out. */
 export function findProduct(text: string, total: Cents): Quantity | undefined {
   const products: Quantity[] = [];
-  for (const spelling of [text, unweld(text)]) {
+  for (const spelling of [text, ...unwelded(text)]) {
     const figures = spelling.match(NUMBER) ?? [];
     for (const [index, first] of figures.entries()) {
       for (const second of figures.slice(index + 1)) {
@@ -65,6 +65,23 @@ export function findProduct(text: string, total: Cents): Quantity | undefined {
   return products[0];
 }
 
+/** `2.68 each` tells the count when the count itself was not read. */
+export function findEach(text: string, total: Cents): Quantity | undefined {
+  const [price] =
+    /(?<=@ ?[$£€]?)\d+[.,]\d\d(?!\d| ?\/)|\d+[.,]\d\d(?= ?\/? ?ea(ch)?\b)/i.exec(
+      text,
+    ) ?? [];
+  if (!price) return undefined;
+  const [unitPrice = 0] = valuesOf(price);
+  const qty = Math.round(total / 100 / unitPrice);
+  return multiplies(qty, unitPrice, total)
+    ? { qty, unitPrice, printed: [price] }
+    : undefined;
+}
+
+/** Past this, a count that does not divide the amount is a pack's size: `Cups x50`. */
+const MOST_UNEVEN_COUNT = 5;
+
 const COUNTS = [
   /(?<![\d.,])(\d{1,3}) ?(?:@|at\b) ?\d+ ?(?:\/|for)/i,
   /\b(?:qty|quantity)\W{0,3}(\d{1,3})\b(?![.,]\d)/i,
@@ -75,11 +92,12 @@ const COUNTS = [
 ];
 
 /** A count with no unit price to check it by: `2 Lunch`, `Side x3`, `3 @ 2/5.00`. */
-export function findCount(text: string): Quantity | undefined {
+export function findCount(text: string, total?: Cents): Quantity | undefined {
   for (const pattern of COUNTS) {
-    const count = pattern.exec(text)?.[1];
-    if (count && Number(count) > 0)
-      return { qty: Number(count), printed: [count] };
+    const count = pattern.exec(text)?.[1] ?? '';
+    const qty = Number(count);
+    if (qty > 0 && (qty <= MOST_UNEVEN_COUNT || (total ?? 0) % qty === 0))
+      return { qty, printed: [count] };
   }
   return undefined;
 }

@@ -109,7 +109,9 @@ export function readTotals(summary: Entry[], goods: Cents): Totals {
         ? bases.includes(total - cents)
         : [goods, printedSubtotal].includes(total),
     );
-  const firstTax = amountsOf(summary, 'tax')[0] ?? 0;
+  const beforeTax = printedSubtotal ?? goods;
+  const firstTax =
+    amountsOf(summary, 'tax').find((tax) => tax < beforeTax * MOST_TAX) ?? 0;
   const doubted = summary.flatMap(({ label, rivals }) =>
     label === 'total' ? rivals : [],
   );
@@ -131,7 +133,7 @@ export function readTotals(summary: Entry[], goods: Cents): Totals {
       (times(tendered) > 0 ? 1.6 : 0) +
       (derived ? 1.5 + Math.min(derived.rows, 3) * 0.6 : 0) +
       Math.min(times(everyAmount), 3) * 0.3 -
-      (total < (printedSubtotal ?? goods) / 2 ? 2 : 0)
+      (total < beforeTax / 2 ? 2 : 0)
     );
   };
   const candidates = [
@@ -140,7 +142,7 @@ export function readTotals(summary: Entry[], goods: Cents): Totals {
     ...tendered,
     ...doubted,
     ...everyAmount,
-    (printedSubtotal ?? goods) + firstTax,
+    beforeTax + firstTax,
   ];
   const [best] = candidates
     .filter((total) => total > 0)
