@@ -1,10 +1,15 @@
-import { Image, type Box } from 'paddleocr';
-import sharp from 'sharp';
+import { Image } from 'paddleocr';
+import sharp, { type Sharp } from 'sharp';
 import { LIMITS } from '@coffee-cart/core/contracts/limits';
+import {
+  areaAround,
+  measure,
+  tiltOf,
+  turnPoint,
+  type Corners,
+} from './geometry';
 import type { Models } from './models';
 import type { Reading, TextBox } from './text-box';
-
-type Corners = NonNullable<Box['points']>;
 
 /** How many of the longest lines are tried both ways up. */
 const SAMPLE_LINES = 9;
@@ -18,90 +23,84 @@ const CERTAIN = 0.97;
 const STRETCH = 1.4;
 /** Text that covers less of the photo than this is worth a closer look. */
 const SMALL_SHARE = 0.4;
+/** In degrees. Past it, the detector breaks lines into words and misses prices. */
+const MOST_TILT = 8;
 
-function measure([a, b, c, d]: Corners): Omit<TextBox, keyof Reading> {
-  return {
-    x: (a.x + b.x + c.x + d.x) / 4,
-    y: (a.y + b.y + c.y + d.y) / 4,
-    width: Math.hypot(b.x - a.x, b.y - a.y),
-    height: Math.hypot(d.x - a.x, d.y - a.y),
-    slope: (b.y - a.y + c.y - d.y) / Math.max(b.x - a.x + c.x - d.x, 1),
-  };
+interface Page {
+  picture: Image;
+  lines: Corners[];
+  /** What has been read already, while finding which way is up. */
+  readings: Map<Corners, Reading>;
 }
 
-async function decodePhoto(photo: Uint8Array): Promise<Image> {
-  const { data, info } = await sharp(photo)
-    .autoOrient()
-    .resize(LIMITS.photoEdge, LIMITS.photoEdge, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
+async function toImage(picture: Sharp): Promise<Image> {
+  const { data, info } = await picture
     .raw()
     .toBuffer({ resolveWithObject: true });
   return new Image(info.width, info.height, info.channels, data);
 }
 
-async function findLines(models: Models, page: Image): Promise<Corners[]> {
-  return (await models.detect(page)).flatMap(({ points }) =>
-    points ? [points] : [],
+function turned(
+  { data, width, height }: Image,
+  degrees: number,
+): Promise<Image> {
+  const picture = sharp(data, { raw: { width, height, channels: 3 } });
+  return toImage(picture.rotate(degrees, { background: 'grey' }));
+}
+
+function decodePhoto(photo: Uint8Array): Promise<Image> {
+  return toImage(
+    sharp(photo)
+      .autoOrient()
+      .resize(LIMITS.photoEdge, LIMITS.photoEdge, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      .flatten({ background: 'white' })
+      .toColourspace('srgb'),
   );
 }
 
-const extent = (values: number[]): number =>
-  Math.max(...values) - Math.min(...values);
-
-function isSideways(lines: Corners[]): boolean {
-  const leans = lines.map(
-    (corners) =>
-      extent(corners.map(({ y }) => y)) - extent(corners.map(({ x }) => x)),
-  );
-  return leans.reduce((a, b) => a + b, 0) > 0;
+async function findLines(models: Models, picture: Image): Promise<Page> {
+  const boxes = await models.detect(picture);
+  const lines = boxes.flatMap(({ points }) => (points ? [points] : []));
+  return { picture, lines, readings: new Map() };
 }
 
-/** The part of the page that holds text, with a margin. */
-function textArea(page: Image, lines: Corners[]): Box {
-  const span = (values: number[], size: number): [number, number] => {
-    const start = Math.max(0, Math.floor(Math.min(...values) - size * 0.04));
-    return [
-      start,
-      Math.min(size, Math.ceil(Math.max(...values) + size * 0.04)) - start,
-    ];
-  };
-  const [x, width] = span(
-    lines.flat().map((corner) => corner.x),
-    page.width,
+/** Levels text that is tilted or sideways, and closes in on text that is far away. */
+async function straighten(models: Models, page: Page): Promise<Page> {
+  const { picture, lines } = page;
+  const tilt = tiltOf(lines);
+  const turn = Math.abs(tilt) > MOST_TILT ? -Math.round(tilt) : 0;
+  const level = turn ? await turned(picture, turn) : picture;
+  const area = areaAround(
+    lines.flat().map((corner) => turnPoint(corner, turn, picture, level)),
+    level,
   );
-  const [y, height] = span(
-    lines.flat().map((corner) => corner.y),
-    page.height,
-  );
-  return { x, y, width, height };
+  const isSmall =
+    area.width * area.height < SMALL_SHARE * level.width * level.height;
+  return turn || isSmall ? findLines(models, level.crop(area)) : page;
 }
 
 /** A line's picture. The library lays a tall box on its side; a lone `1` must stand. */
-function cutOut(page: Image, corners: Corners): Image {
+function cutOut({ picture }: Page, corners: Corners): Image {
   const { width, height } = measure(corners);
-  const line = page.cropRotated(corners);
+  const line = picture.cropRotated(corners);
   return height > width && line.width > line.height
     ? line.rotateClockwise()
     : line;
 }
 
 /** Upside down, the longest lines read better when they are turned over. */
-async function isUpsideDown(
-  models: Models,
-  page: Image,
-  lines: Corners[],
-): Promise<boolean> {
-  const samples = lines
+async function isUpsideDown(models: Models, page: Page): Promise<boolean> {
+  const longest = page.lines
     .toSorted((a, b) => measure(b).width - measure(a).width)
-    .slice(0, SAMPLE_LINES)
-    .map((corners) => page.cropRotated(corners));
+    .slice(0, SAMPLE_LINES);
   let lead = 0;
-  for (const [index, sample] of samples.entries()) {
+  for (const [index, corners] of longest.entries()) {
+    const sample = cutOut(page, corners);
     const upright = await models.recognise(sample);
+    page.readings.set(corners, upright);
     lead -= legibility(upright);
     if (upright.confidence < CERTAIN)
       lead += legibility(await models.recognise(sample.rotate180()));
@@ -116,8 +115,13 @@ function legibility({ text, confidence }: Reading): number {
 }
 
 /** Narrow or faint figures run together, so they get a second look, stretched. */
-async function readLine(models: Models, line: Image): Promise<Reading> {
-  const first = await models.recognise(line);
+async function readLine(
+  models: Models,
+  page: Page,
+  corners: Corners,
+): Promise<Reading> {
+  const line = cutOut(page, corners);
+  const first = page.readings.get(corners) ?? (await models.recognise(line));
   const crowded = (first.text.length * line.height) / line.width > CROWDED;
   const hasPrice = /\d\d\D{0,4}$/.test(first.text);
   if (!hasPrice || (!crowded && first.confidence > SURE)) return first;
@@ -127,31 +131,20 @@ async function readLine(models: Models, line: Image): Promise<Reading> {
   return { ...best, alternatives: [...best.alternatives, other.text] };
 }
 
-/** Reads every run of text in a photo, whichever way up it was taken. */
+/** Reads every run of text in a photo, at whatever angle it was taken. */
 export async function readPage(
   models: Models,
   photo: Uint8Array,
 ): Promise<TextBox[]> {
-  let page = await decodePhoto(photo);
-  let lines = await findLines(models, page);
-  if (lines.length === 0) return [];
-
-  const area = textArea(page, lines);
-  const small =
-    area.width * area.height < SMALL_SHARE * page.width * page.height;
-  const sideways = isSideways(lines);
-  if (small || sideways) {
-    page = sideways ? page.crop(area).rotateClockwise() : page.crop(area);
-    lines = await findLines(models, page);
-  }
-  if (await isUpsideDown(models, page, lines)) {
-    page = page.rotate180();
-    lines = await findLines(models, page);
-  }
+  let page = await findLines(models, await decodePhoto(photo));
+  if (page.lines.length === 0) return [];
+  page = await straighten(models, page);
+  if (await isUpsideDown(models, page))
+    page = await findLines(models, page.picture.rotate180());
 
   const boxes: TextBox[] = [];
-  for (const corners of lines) {
-    const reading = await readLine(models, cutOut(page, corners));
+  for (const corners of page.lines) {
+    const reading = await readLine(models, page, corners);
     if (reading.text) boxes.push({ ...reading, ...measure(corners) });
   }
   return boxes;
