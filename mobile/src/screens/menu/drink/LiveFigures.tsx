@@ -23,6 +23,8 @@ const HEADINGS = ['Cost', 'Profit', 'Margin', 'Cost %'];
 
 /** More sizes scroll, so that the keyboard leaves room for the form. */
 const MOST_IN_VIEW = 4;
+/** A row with more characters than this fits a phone only in small type. */
+const MOST_AT_FULL_SIZE = 26;
 
 /** Cost, profit, margin and cost percentage: a row for each size. */
 export function LiveFigures({
@@ -108,6 +110,7 @@ const SizeRow = memo(function SizeRow({
 }: RowProps) {
   const values = [cost, profit, margin, share];
   const variant = name ? 'strong' : 'subtitle';
+  const isCrowded = values.join('').length > MOST_AT_FULL_SIZE;
   return (
     <View style={[styles.row, sealed[variant]]}>
       {name !== '' && (
@@ -121,7 +124,7 @@ const SizeRow = memo(function SizeRow({
           role="group"
           aria-label={`${servingName(heading, name)}: ${values[index]}`}
           style={styles.figure}
-          variant={variant}
+          variant={isCrowded ? 'label' : variant}
           tone={heading === 'Margin' ? tone : undefined}
           align={name ? 'right' : 'center'}
           numeric
