@@ -1,12 +1,13 @@
 import type { CostProblem } from '@coffee-cart/core/contracts/menu';
 import { describeProblem } from '@coffee-cart/core/costing';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/use-nav';
+import { FixItemSheet } from '../stock/FixItemSheet';
 
 /** Why a recipe has no cost, each reason with a way to its fix. */
 export function Problems({
@@ -18,16 +19,13 @@ export function Problems({
   onEdit?: () => void;
 }): ReactElement | null {
   const { open } = useNav();
+  const [fixing, setFixing] = useState<CostProblem | null>(null);
   if (problems.length === 0) return null;
 
-  function fixFor({
-    kind,
-    inventoryItemId,
-    batchId,
-  }: CostProblem): (() => void) | undefined {
+  function fixFor(problem: CostProblem): (() => void) | undefined {
+    const { kind, inventoryItemId, batchId } = problem;
     if (kind === 'not_found') return onEdit;
-    if (inventoryItemId)
-      return () => open('StockItemForm', { id: inventoryItemId });
+    if (inventoryItemId) return () => setFixing(problem);
     return batchId ? () => open('BatchForm', { id: batchId }) : onEdit;
   }
 
@@ -52,6 +50,9 @@ export function Problems({
           </Row>
         );
       })}
+      {fixing && (
+        <FixItemSheet problem={fixing} onClose={() => setFixing(null)} />
+      )}
     </Notice>
   );
 }

@@ -109,12 +109,43 @@ it('keeps what was typed when a save is refused', async () => {
   expect(screen.getByLabelText('Cost: $1.00')).toBeTruthy();
 });
 
-it('links an incomplete recipe to its fix', async () => {
-  const app = await renderApp('menu/Chai', { replies });
-  await press('Fix Tea');
-  expect(app.route()).toMatchObject({
-    name: 'StockItemForm',
-    params: { id: 'Tea' },
+describe('an incomplete recipe asks in place for', () => {
+  async function fix(line: string) {
+    const app = await renderApp('menu/Special', {
+      replies: {
+        ...replies,
+        'GET /menu-items': page([menuItem('Special', '4', line)]),
+        'PATCH /inventory/:id': ingredients[1],
+        'POST /inventory/:id/prices': ingredients[2],
+      },
+    });
+    await press(/^Fix /);
+    return (route: string) => app.server.sent(route).map(({ body }) => body);
+  }
+
+  test('a price', async () => {
+    const sent = await fix('3 g Tea');
+    await type('Unit cost', '0.08');
+    await press('Save price');
+    expect(sent('POST /inventory/Tea/prices')).toMatchObject([
+      { pack: { quantity: '1', price: '0.08' } },
+    ]);
+  });
+
+  test('a density', async () => {
+    const sent = await fix('200 g Milk');
+    await type('Density', '1.03');
+    await press('Save');
+    expect(sent('PATCH /inventory/Milk')).toEqual([{ densityGPerMl: '1.03' }]);
+  });
+
+  test('a size', async () => {
+    const sent = await fix('2 jug Milk');
+    await type('Holds', '350');
+    await press('Save');
+    expect(sent('PATCH /inventory/Milk')).toEqual([
+      { unitSizes: [{ name: 'jug', quantity: '350', unit: 'ml' }] },
+    ]);
   });
 });
 

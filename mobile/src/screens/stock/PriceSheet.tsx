@@ -16,10 +16,15 @@ import { noteChange } from './last-change';
 
 interface Props {
   item: InventoryItem;
+  title?: string;
   onClose: () => void;
 }
 
-export function PriceSheet({ item, onClose }: Props): ReactElement {
+export function PriceSheet({
+  item,
+  title = 'New price',
+  onClose,
+}: Props): ReactElement {
   const today = useToday();
   const [before] = useState(item);
   const form = useSaveForm({
@@ -48,7 +53,7 @@ export function PriceSheet({ item, onClose }: Props): ReactElement {
     <FormProvider {...form}>
       <FormSheet
         form={form}
-        title="New price"
+        title={title}
         saveLabel="Save price"
         onClose={onClose}
       >

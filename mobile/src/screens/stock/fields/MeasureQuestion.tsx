@@ -10,7 +10,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { DensityField } from './DensityField';
-import { SizeSheet } from './SizeSheet';
+import { DraftSizeSheet } from './SizeSheet';
 import type { MeasureValues } from './values';
 
 /** Asks for the size or density that a conversion lacks, if it lacks one. */
@@ -43,7 +43,7 @@ export function MeasureQuestion({
         />
       )}
       {asking === 'size' && gap.missing === 'size' && (
-        <SizeSheet
+        <DraftSizeSheet
           initial={{ name: gap.unit, unit: gap.unit === from ? to : from }}
           onClose={close}
         />

@@ -20,14 +20,22 @@ interface Props {
   onClose: () => void;
 }
 
-/** Says how much one of an item's own units holds, in the enclosing form. */
+interface Destination {
+  item: MeasureValues;
+  /** The sizes go to a form that is saved later, not to the server. */
+  isDraft?: boolean;
+  onSave: (unitSizes: MeasureValues['unitSizes']) => unknown;
+}
+
+/** Says how much one of an item's own units holds. */
 export function SizeSheet({
+  item,
   initial,
   replacing,
+  isDraft = false,
+  onSave,
   onClose,
-}: Props): ReactElement {
-  const { getValues, setValue } = useFormContext<MeasureValues>();
-  const item = getValues();
+}: Props & Destination): ReactElement {
   const others = item.unitSizes.filter((_, index) => index !== replacing);
   const form = useSaveForm({
     defaultValues: { quantity: null as Decimal | null, ...initial },
@@ -35,16 +43,21 @@ export function SizeSheet({
       const unitSizes = [...others, { name, quantity: quantity ?? '1', unit }];
       const redundant = findRedundantSize({ ...item, unitSizes });
       if (redundant) throw new Error(redundant.message);
-      setValue('unitSizes', unitSizes, { shouldDirty: true });
+      await onSave(unitSizes);
     },
     onSaved: onClose,
-    worksOffline: true,
+    worksOffline: isDraft,
   });
   const { control } = form;
   const own = ownUnits(item);
 
   return (
-    <FormSheet form={form} title="Unit size" saveLabel="Done" onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={isDraft ? 'Unit size' : item.name}
+      saveLabel={isDraft ? 'Done' : 'Save'}
+      onClose={onClose}
+    >
       <UnitField
         control={control}
         name="name"
@@ -68,5 +81,18 @@ export function SizeSheet({
         />
       </Columns>
     </FormSheet>
+  );
+}
+
+/** The same for the item in the enclosing form. */
+export function DraftSizeSheet(props: Props): ReactElement {
+  const { getValues, setValue } = useFormContext<MeasureValues>();
+  return (
+    <SizeSheet
+      {...props}
+      isDraft
+      item={getValues()}
+      onSave={(sizes) => setValue('unitSizes', sizes, { shouldDirty: true })}
+    />
   );
 }

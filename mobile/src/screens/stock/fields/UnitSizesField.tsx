@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Labelled } from '../../../components/inputs/Labelled';
 import { ListRow } from '../../../components/ListRow';
-import { SizeSheet } from './SizeSheet';
+import { DraftSizeSheet } from './SizeSheet';
 import type { MeasureValues } from './values';
 
 export function UnitSizesField(): ReactElement {
@@ -57,7 +57,7 @@ export function UnitSizesField(): ReactElement {
         />
       )}
       {editing !== null && (
-        <SizeSheet
+        <DraftSizeSheet
           initial={sizes[editing] ?? suggested}
           replacing={editing}
           onClose={() => setEditing(null)}
