@@ -112,12 +112,15 @@ test('a new machine gets a warranty and care, which one tap logs', async ({
   await page.getByRole('textbox', { name: 'Name' }).fill('Milk fridge');
   await page.getByLabel('Serial number').fill('nl 27');
   await shown(page, 'Same serial number as Café urn');
-  await press(page, /^Purchase date/);
-  await page.getByLabel('Type a date').fill('2025-05-01');
   await page
     .getByRole('combobox', { name: 'Warranty' })
     .selectOption('3 years');
+  await press(page, 'Save');
+  await shown(page, 'Check the marked fields.');
+  await press(page, /^Purchase date/);
+  await page.getByLabel('Type a date').fill('2025-05-01');
   await shown(page, 'Ends May 1, 2028');
+  await expect(page.getByText('Check the marked fields.')).toBeHidden();
   await expectAccessible(page);
   await press(page, 'Save');
 

@@ -12,6 +12,6 @@ export function useShownField(control: object, name: string): void {
   }, [control, name]);
 }
 
-export function isFieldShown(control: object, name: string): boolean {
-  return shown.get(control)?.includes(name) ?? false;
+export function shownFields(control: object): readonly string[] {
+  return shown.get(control) ?? [];
 }

@@ -8,7 +8,8 @@ import {
 } from 'react-hook-form';
 import { ApiError, messageOf } from '../../api/errors';
 import { refreshQueries } from '../../api/query-client';
-import { isFieldShown } from './shown-fields';
+import { shownFields } from './shown-fields';
+import { useRecheck } from './use-recheck';
 
 interface Options<Values extends FieldValues, Result> {
   /** Every field needs one: null or `''`, never undefined. */
@@ -71,6 +72,8 @@ export function useSaveForm<Values extends FieldValues, Result = unknown>({
     errors,
     defaultValues: saved,
   } = form.formState;
+  const hasErrors = Object.keys(errors).length > 0;
+  useRecheck(form, hasErrors);
   const [failure, setFailure] = useState<string | null>(null);
   const busy = useRef(false);
   /** The values at the moment when leaving became safe. */
@@ -86,7 +89,7 @@ export function useSaveForm<Values extends FieldValues, Result = unknown>({
       error instanceof ApiError ? error.fields : {},
     );
     const unplaced = fields.filter(([path, message]) => {
-      if (!isFieldShown(form.control, path)) return true;
+      if (!shownFields(form.control).includes(path)) return true;
       form.setError(
         path as FieldPath<Values>,
         { message },
@@ -125,8 +128,7 @@ export function useSaveForm<Values extends FieldValues, Result = unknown>({
       .finally(() => (busy.current = false));
   }
 
-  const corrected =
-    failure === CHECK_FIELDS && Object.keys(errors).length === 0;
+  const corrected = failure === CHECK_FIELDS && !hasErrors;
   return {
     ...form,
     submit,
