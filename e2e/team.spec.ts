@@ -16,6 +16,7 @@ test('an owner invites someone, who cannot see the team', async ({
   await owner.getByLabel('Pay per hour').fill('18,5');
   await expectAccessible(owner);
   await owner.getByRole('button', { name: 'Send invite' }).click();
+  await owner.getByRole('button', { name: 'OK', exact: true }).click();
   const row = owner.getByRole('button', { name: /Ana Silva/ });
   await expect(row).toContainText('Invited');
   await expectAccessible(owner);
@@ -58,7 +59,7 @@ test('deactivating locks an employee out, and a new link lets them back', async 
   ).toBeVisible();
 
   await owner.getByRole('button', { name: 'Reactivate' }).click();
-  await expect(owner.getByText(`Sign-in link sent to ${email}`)).toBeVisible();
+  await expect(owner.getByText('Share the link yourself')).toBeVisible();
   await signInThroughLink(employee, (await server.lastMessage(email)).link);
   await employee.getByRole('button', { name: /^Events/ }).click();
   await expect(employee.getByText('No upcoming events')).toBeVisible();

@@ -134,6 +134,7 @@ test('a working day, from the first sign-in to a restart', async ({
     await field(owner, 'Name').fill('Ben Cole');
     await field(owner, 'E-mail').fill('ben@example.com');
     await button(owner, 'Send invite').click();
+    await button(owner, 'OK').click();
     await expect(button(owner, 'Send invite')).toBeHidden();
   });
 

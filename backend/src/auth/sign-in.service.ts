@@ -63,9 +63,13 @@ export class SignInService {
   }
 
   /** Call it after the member's transaction has committed. */
-  async invite(email: string, businessName: string): Promise<void> {
+  async invite(
+    email: string,
+    businessName: string,
+  ): Promise<Mailer['delivery']> {
     const challenge = await this.challenges.issue(email, INVITE_LIFE_MS);
     await this.mailer.send(inviteMessage(email, challenge, businessName));
+    return this.mailer.delivery;
   }
 
   async verify(input: VerifySignIn, caller: string): Promise<SignedIn> {

@@ -94,8 +94,9 @@ export class MembersController {
     member: Member,
   ): Promise<LinkedMember> {
     try {
-      await this.signIn.invite(member.email, caller.identity.business.name);
-      return member;
+      const { name } = caller.identity.business;
+      const delivery = await this.signIn.invite(member.email, name);
+      return { ...member, delivery };
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
       return { ...member, mailProblem: error.message };

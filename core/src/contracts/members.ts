@@ -1,7 +1,7 @@
 import type { Instant } from '../dates';
 import type { Decimal } from '../numbers';
 import type { Role } from '../permissions';
-import type { Self } from './account';
+import type { Self, SignInOptions } from './account';
 
 /** A member as owners see them. */
 export interface Member extends Self {
@@ -12,6 +12,8 @@ export interface Member extends Self {
 
 /** The reply of a change that also sends the member a sign-in link. */
 export interface LinkedMember extends Member {
+  /** How the link went out, when one did. */
+  delivery?: SignInOptions['delivery'];
   /** Why the link was not sent. The change itself was saved. */
   mailProblem?: string;
 }

@@ -10,20 +10,21 @@ const slot = (weekday: number, startTime: string, endTime: string) => ({
   endTime,
 });
 
-test('an invite whose mail failed is saved, and the owner is told', async () => {
+test.each([
+  [{ delivery: 'email' }, `Sign-in link sent to ${eli.email}`],
+  [{ delivery: 'terminal' }, 'Share the link yourself'],
+  [{ mailProblem: 'No answer.' }, 'Saved, but no link was sent'],
+])('an invite with %j says "%s"', async (outcome, message) => {
   const app = await renderApp('team/invite', {
     replies: {
       'GET /members': page([olive]),
-      'POST /members': {
-        ...eli,
-        mailProblem: 'The mail server is not answering.',
-      },
+      'POST /members': { ...eli, ...outcome },
     },
   });
   await type('Name', 'Eli');
   await type('E-mail', eli.email);
   await press('Send invite');
-  await screen.findByText('Saved, but no link was sent');
+  await screen.findByText(message);
   expect(app.route().name).toBe('Team');
 });
 
