@@ -35,6 +35,11 @@ const LONGEST_AMOUNT = 80;
 const NUMBER_AND_UNIT =
   /^([-+]?[\p{N}.,][\p{N}.,/⁄'’\s-]*?)[\s-]*(\p{L}[\p{L}\s._]*)$/u;
 const CONTAINER = /\s+(bag|bottle|box|can|carton|case|jar|jug|pack|tin|tub)$/i;
+const CASE = '(?:box|carton|case|cs|pack|sleeve)';
+const CASE_OF = new RegExp(
+  String.raw`^(?:${CASE} of ([\d,.]+)|([\d,.]+) ?(?:/|per) ?${CASE})$`,
+  'i',
+);
 const PIECES = /^(?:\p{L}+ of )?([1-9]\d{0,3})\s*[x×*]\s*(.+)$/iu;
 const SLASH = /^(?![13] ?\/ ?[24]\b)\d+ ?\/ ?\d/;
 
@@ -88,11 +93,14 @@ export function amounts(range: Range = {}): ColumnReader<Amount> {
 
 const positiveAmounts = amounts({ positive: true });
 
-/** An amount, or pieces of one: `12 × 32 fl oz`. */
+const counted = (cell: Cell): Cell =>
+  typeof cell === 'string' ? cell.replace(CASE_OF, '$1$2 each') : cell;
+
+/** An amount, pieces of one (`12 × 32 fl oz`), or a count (`case of 500`, `500/case`). */
 export const packSizes: ColumnReader<PackSize> = (cells, context) => {
   const pieces = cells.map((cell) => PIECES.exec(`${cell}`));
   return positiveAmounts(
-    cells.map((cell, position) => pieces[position]?.[2] ?? cell),
+    cells.map((cell, position) => pieces[position]?.[2] ?? counted(cell)),
     context,
   ).map((amount, position) => {
     const cell = `${cells[position]}`;

@@ -338,6 +338,8 @@ describe('amounts', () => {
           '5 lb bag',
           '12 × 32 fl oz',
           '1/2 gal',
+          'Case of 500',
+          '50/sleeve',
         ])
       ).values,
     ).toEqual([
@@ -346,6 +348,8 @@ describe('amounts', () => {
       { quantity: '5', unit: 'lb' },
       { quantity: '32', unit: 'fl_oz', count: 12 },
       { quantity: '0.5', unit: 'gal' },
+      { quantity: '500', unit: 'each' },
+      { quantity: '50', unit: 'each' },
     ]);
   });
 
