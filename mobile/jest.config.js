@@ -1,10 +1,10 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const project = (platform, files) => ({
+const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
-  testMatch: [`<rootDir>/src/**/${files}.test.{ts,tsx}`],
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/../core/test/seed-properties.ts',
@@ -24,9 +24,5 @@ module.exports = {
   testTimeout: 60_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
-  projects: [
-    project('ios', '*'),
-    // Android has its own map, Back button and select box.
-    project('android', '{events,sign-in,stock}'),
-  ],
+  projects: ['ios', 'android'].map(project),
 };
