@@ -44,7 +44,7 @@ test('at the time limit the reader is stopped, the photo is kept and lines can b
   });
 });
 
-test.each([0, 90, 180, 245])(
+test.each([0, 90, 180, 245, 270])(
   'a drawn receipt turned by %d degrees is read',
   async (angle) => {
     const id = await draftWith(await sharp(photo).rotate(angle).toBuffer());
