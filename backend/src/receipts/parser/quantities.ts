@@ -43,7 +43,7 @@ function unwelded(text: string): string[] {
 /** Two figures in `text` whose product is `total`, however they are laid out. */
 export function findProduct(text: string, total: Cents): Quantity | undefined {
   const products: Quantity[] = [];
-  for (const spelling of [text, ...unwelded(text)]) {
+  for (const spelling of new Set([text, ...unwelded(text)])) {
     const figures = spelling.match(NUMBER) ?? [];
     for (const [index, first] of figures.entries()) {
       for (const second of figures.slice(index + 1)) {
